@@ -1,0 +1,74 @@
+import { foldText } from '@/lib/basics/text';
+import type { Stamp } from '@/lib/basics/time';
+import { isScheduled, photoOf } from '@/lib/diary/records';
+import type { Diary, DiaryRecord, Photo } from '@/lib/diary/shape';
+import { habitKey, habitsOf, oldestFirst, type Habit } from './habits';
+
+/** Something bought before, ready to be bought again. */
+export type Template = {
+  key: string;
+  count: number;
+  last: DiaryRecord;
+  /** The record that an entry copies: the last one, unless the user started from another. */
+  original: DiaryRecord;
+  photo?: Photo;
+};
+
+const MIN_COUNT = 2;
+const MAX_TEMPLATES = 10;
+const MAX_SUGGESTIONS = 5;
+
+type Standing = { habit: Habit; count: number; last: DiaryRecord };
+
+function standingOf(habit: Habit, now: Stamp): Standing | undefined {
+  const index = habit.members.findLastIndex((record) => !isScheduled(record, now));
+  const last = habit.members[index];
+  return last && { habit, count: index + 1, last };
+}
+
+function toTemplate(diary: Diary, { habit, count, last }: Standing): Template {
+  const pictured = habit.members.findLast((record, index) => index < count && record.photoId);
+  return { key: habit.key, count, last, original: last, photo: pictured && photoOf(diary, pictured) };
+}
+
+function topTemplates(
+  diary: Diary,
+  habits: Iterable<Habit>,
+  now: Stamp,
+  { minCount, most }: { minCount: number; most: number },
+): Template[] {
+  const top: Standing[] = [];
+  for (const habit of habits) {
+    const needed = top[most - 1]?.count ?? minCount;
+    const standing = habit.members.length >= needed && standingOf(habit, now);
+    if (!standing || standing.count < needed) continue;
+    top.push(standing);
+    top.sort((a, b) => b.count - a.count || oldestFirst(b.last, a.last)).splice(most);
+  }
+  return top.map((standing) => toTemplate(diary, standing));
+}
+
+/** The most frequent purchases, by count and then by recency. */
+export function templatesOf(diary: Diary, now: Stamp): Template[] {
+  return topTemplates(diary, habitsOf(diary).values(), now, { minCount: MIN_COUNT, most: MAX_TEMPLATES });
+}
+
+/** Earlier purchases in whose name a word starts with `typed`, even those bought only once. */
+export function suggestionsFor(diary: Diary, typed: string, now: Stamp): Template[] {
+  const wanted = foldText(typed);
+  if (wanted === '') return [];
+  const laterWord = ` ${wanted}`;
+  const matches = [...habitsOf(diary).values()].filter(
+    ({ foldedName }) => foldedName.startsWith(wanted) || foldedName.includes(laterWord),
+  );
+  return topTemplates(diary, matches, now, { minCount: 1, most: MAX_SUGGESTIONS });
+}
+
+/** "Same again" from any one record. */
+export function templateFrom(diary: Diary, record: DiaryRecord, now: Stamp): Template {
+  const key = habitKey(record);
+  const habit = habitsOf(diary).get(key);
+  const standing = habit && standingOf(habit, now);
+  const usual = standing ? toTemplate(diary, standing) : { key, count: 1, last: record, photo: undefined };
+  return { ...usual, original: record, photo: photoOf(diary, record) ?? usual.photo };
+}
