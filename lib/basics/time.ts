@@ -40,6 +40,12 @@ export function stampAt(day: Day, time: string): Stamp {
   return `${day}T${time.padEnd(8, ':00')}${offsetOf(stampOf(localDate(day, time)))}`;
 }
 
+/** Another wall clock for the same event. One that took place in another zone stays in it. */
+export function movedTo(stamp: Stamp, day: Day, time: string): Stamp {
+  const moved = stampAt(day, time);
+  return stampOf(new Date(stamp)) === stamp ? moved : moved.slice(0, 19) + offsetOf(stamp);
+}
+
 /** A real date from 1900 to 2199; a half-typed year is not one. */
 export function isDay(text: string): boolean {
   const midnight = /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) ? utcMidnight(text) : NaN;

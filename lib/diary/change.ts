@@ -6,3 +6,6 @@ export type Change = (diary: Diary) => Result<Diary>;
 
 /** The diary on both sides of a change that is on disk. */
 export type Revision = { before: Diary; after: Diary };
+
+/** The clock and the source of ids, which a pure change is handed. */
+export type Moment = { now(): Date; makeId(): string };

@@ -130,3 +130,13 @@ export type Diary = {
 
 /** A record together with its photo. */
 export type Purchase = { record: DiaryRecord; photo?: Photo };
+
+/** Something bought before, ready to be bought again. Derived, never stored. */
+export type Template = {
+  key: string;
+  count: number;
+  last: DiaryRecord;
+  /** The record that an entry copies: the last one, unless the user started from another. */
+  original: DiaryRecord;
+  photo?: Photo;
+};

@@ -1,33 +1,22 @@
 import type { Separators } from '@/lib/basics/money';
-import type { ByteReader, Disk } from './disk';
+import type { Disk } from './disk';
 import type { CameraRoll, ImageEncoder, Picker } from './pictures';
 
-export type Locale = Separators & {
-  currency: string | null;
-  /** 0 is Sunday. */
-  firstWeekday: number;
-};
-
-/** Files that leave the app or enter it. */
-export type FileExchange = {
-  /** Offers a file of the disk to the share sheet, or as a download. Whether it was kept is unknown. */
-  handOver(path: string, mimeType: string): Promise<void>;
-  /** A file of any type that the user picks; closing it deletes any copy made. May throw `NoSpaceError`. */
-  pickFile(): Promise<(ByteReader & { name: string }) | undefined>;
-};
+export type Locale = Separators & { currency: string | null };
 
 /** All that the app asks of the phone or the browser. */
 export type Device = {
   disk: Disk;
   picker: Picker;
   cameraRoll: CameraRoll;
-  exchange: FileExchange;
   encodeImage: ImageEncoder;
   now(): Date;
   makeId(): string;
   /** Lower-case hex. */
   sha256(bytes: Uint8Array): Promise<string>;
   locale(): Locale;
+  /** 0 is Sunday. */
+  firstWeekday(): number;
   /** A light haptic tick. */
   tick(): void;
   openSystemSettings(): void;

@@ -1,11 +1,3 @@
-/** Random access to a file of any size. */
-export type ByteReader = {
-  size: number;
-  /** Shorter than `length` only at the end of the file. */
-  read(offset: number, length: number): Promise<Uint8Array>;
-  close(): Promise<void>;
-};
-
 export type ByteWriter = {
   write(bytes: Uint8Array): Promise<void>;
   /** Also to be called after a failed write. */

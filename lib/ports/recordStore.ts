@@ -2,8 +2,7 @@ import type { Money } from '@/lib/basics/money';
 import type { Result } from '@/lib/basics/result';
 import type { Day, Month, Stamp } from '@/lib/basics/time';
 import type { Change, Revision } from '@/lib/diary/change';
-import type { Diary, DiaryRecord, Purchase } from '@/lib/diary/shape';
-import type { Template } from '@/lib/views/templates';
+import type { Diary, DiaryRecord, Purchase, Template } from '@/lib/diary/shape';
 
 /** Writes are queued. Memory changes only once a write is on disk, so a failed one changes nothing. */
 export type RecordStore = {

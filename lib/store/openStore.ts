@@ -1,4 +1,3 @@
-import { failureFrom } from '@/lib/basics/faults';
 import { done, failure, success, type Result } from '@/lib/basics/result';
 import { DATABASE_FILE } from '@/lib/diary/files';
 import { LIMITS, MEGABYTE } from '@/lib/diary/limits';
@@ -20,14 +19,12 @@ async function writeDiary(disk: Disk, diary: Diary): Promise<Result> {
   return done;
 }
 
-/** Opens the RecordStore over database.json. `fresh` is the diary of a first launch. */
-export async function openStore(disk: Disk, fresh: Diary): Promise<Result<OpenedStore>> {
-  const recovered = await recoverDiary(disk).catch((fault: unknown) =>
-    failureFrom(fault, 'The diary could not be read from this device’s storage.'),
-  );
+/** Opens the RecordStore over database.json. `fresh` makes the diary of a first launch. */
+export async function openStore(disk: Disk, fresh: () => Diary): Promise<Result<OpenedStore>> {
+  const recovered = await recoverDiary(disk);
   if (!recovered.ok) return recovered;
   const { diary, metDamage, hasSetAside } = recovered.value;
-  const store = createQueuedStore(diary ?? fresh, (next) => writeDiary(disk, next));
+  const store = createQueuedStore(diary ?? fresh(), (next) => writeDiary(disk, next));
 
   // Launch waits for neither of these, and the first save does their work if they fail.
   if (diary) {

@@ -1,18 +1,8 @@
 import { foldText } from '@/lib/basics/text';
 import type { Stamp } from '@/lib/basics/time';
 import { isScheduled, photoOf } from '@/lib/diary/records';
-import type { Diary, DiaryRecord, Photo } from '@/lib/diary/shape';
+import type { Diary, DiaryRecord, Template } from '@/lib/diary/shape';
 import { habitKey, habitsOf, oldestFirst, type Habit } from './habits';
-
-/** Something bought before, ready to be bought again. */
-export type Template = {
-  key: string;
-  count: number;
-  last: DiaryRecord;
-  /** The record that an entry copies: the last one, unless the user started from another. */
-  original: DiaryRecord;
-  photo?: Photo;
-};
 
 const MIN_COUNT = 2;
 const MAX_TEMPLATES = 10;

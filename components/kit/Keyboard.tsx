@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export { KeyboardProvider } from 'react-native-keyboard-controller';
+
+/** A full-screen view that ends above the system keyboard. */
+export function AboveKeyboard(props: ViewProps): ReactNode {
+  // The keyboard covers the home bar, for which the content has already left room.
+  const { bottom } = useSafeAreaInsets();
+  return <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} {...props} />;
+}

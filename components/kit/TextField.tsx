@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View, type TextInputProps } from 'react-native';
+import { themedStyles } from '@/hooks/useColors';
+import { RADIUS } from '@/lib/look/metrics';
+import { BareInput } from './BareInput';
+import { Copy } from './Copy';
+import { FieldError } from './FieldError';
+
+type Props = TextInputProps & { label: string; error?: string };
+
+/** A label-over-value form row, for a Panel. */
+export function TextField({ label, error, ...input }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.field, !!error && styles.refused]}>
+      <Copy variant="caption" tone="muted" aria-hidden>
+        {label}
+      </Copy>
+      <BareInput aria-label={label} style={styles.input} {...input} />
+      <FieldError message={error} style={styles.error} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: {
+    paddingHorizontal: 12,
+    paddingTop: 8,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: RADIUS - 1,
+  },
+  refused: { borderColor: colors.text },
+  input: { marginTop: -4, fontWeight: '600' },
+  error: { paddingBottom: 8 },
+}));

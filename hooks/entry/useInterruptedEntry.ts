@@ -1,0 +1,28 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { useHandOff } from '@/lib/state/handOff';
+import { useServices } from '../useDiary';
+import { useStableCallback } from '../useStableCallback';
+
+/** Brings back, with its photo, an entry whose app was stopped behind the camera or the picker. */
+export function useInterruptedEntry(): void {
+  const { device, drafts } = useServices();
+  const pathname = usePathname();
+
+  const bringBack = useStableCallback(async (isLaunch: boolean) => {
+    const draft = drafts.all().find(({ awaiting }) => awaiting);
+    const image = await device.picker.pendingImage();
+    if (!image && !isLaunch) return;
+    if (!image && !draft) return device.picker.clearLeftovers();
+
+    useHandOff.setState({ photo: image && { image, source: draft?.awaiting ?? 'camera' } });
+    if (/^\/(entry|record)/.test(pathname)) return;
+    if (draft?.values.isEdit) router.push({ pathname: '/record/[id]', params: { id: draft.values.id } });
+    else router.push({ pathname: '/entry', params: { draft: draft?.values.id } });
+  });
+
+  useEffect(() => {
+    void bringBack(true);
+    return device.onPresence((inForeground) => inForeground && void bringBack(false));
+  }, [device, bringBack]);
+}

@@ -1,0 +1,7 @@
+import { useNoticeState, type Notice } from '@/lib/state/notices';
+
+export { announce, dismissNotice, undoNotice } from '@/lib/state/notices';
+
+export function useNotice(): Notice | undefined {
+  return useNoticeState((state) => state.notice);
+}

@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+import { logAgain } from '@/lib/actions/entries';
+import { success } from '@/lib/basics/result';
+import { withSettings } from '@/lib/diary/settings';
+import type { Template } from '@/lib/diary/shape';
+import { templatesOf } from '@/lib/views/templates';
+import { confirmSaved } from './entry/confirmSaved';
+import { openEntry } from './navigation';
+import { useChange, useDiary, useDiaryPart, useNow, useServices } from './useDiary';
+import { announce } from './useNotice';
+
+export function useTemplates(): Template[] {
+  const diary = useDiary();
+  const now = useNow();
+  return useMemo(() => templatesOf(diary, now), [diary, now]);
+}
+
+/** Logs a template as it is. One that was split opens instead, since today's share is not known. */
+export function useLogAgain(): (template: Template) => Promise<void> {
+  const services = useServices();
+  return async (template) => {
+    if (template.original.splitShare) return openEntry({ like: template.original.id });
+    const id = services.device.makeId();
+    const saved = await logAgain(services, template, id);
+    if (saved.ok) confirmSaved({ ...template.original, id }, saved.value);
+    else announce(saved.reason);
+  };
+}
+
+export function useHoldHint(): { isDue: boolean; dismiss(): Promise<void> } {
+  const change = useChange();
+  return {
+    isDue: useDiaryPart((diary) => !diary.settings.holdHintSeen),
+    async dismiss() {
+      const saved = await change((diary) => success(withSettings(diary, { holdHintSeen: true })));
+      if (!saved.ok) announce(saved.reason);
+    },
+  };
+}

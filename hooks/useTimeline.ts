@@ -1,0 +1,50 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { dayOf } from '@/lib/basics/time';
+import { useHandOff } from '@/lib/state/handOff';
+import { useLive } from '@/lib/state/live';
+import { timelineOf, type TimelineExtent, type TimelineLine } from '@/lib/views/timeline';
+import { useDiary, useNow } from './useDiary';
+
+const LINES_AT_A_TIME = 200;
+
+type TimelineState = {
+  lines: TimelineLine[];
+  /** The record that was saved last; a new object at each save. */
+  landed?: { id: string };
+  readOlder(): void;
+  toggleScheduled(): void;
+};
+
+export function useTimeline(): TimelineState {
+  const diary = useDiary();
+  const now = useNow();
+  const landed = useHandOff((handOff) => handOff.landed);
+  const [extent, setExtent] = useState<TimelineExtent>({ isScheduledOpen: false, minLines: LINES_AT_A_TIME });
+  const { lines, hasMore } = useMemo(() => timelineOf(diary, now, extent), [diary, now, extent]);
+
+  // A record may land years back, or among the scheduled ones.
+  useEffect(
+    () =>
+      useHandOff.subscribe((handOff, earlier) => {
+        if (!handOff.landed || handOff.landed === earlier.landed) return;
+        const day = dayOf(handOff.landed.occurredAt);
+        const today = dayOf(useLive.getState().now);
+        setExtent((shown) => {
+          if (day > today) return { ...shown, isScheduledOpen: true };
+          return day < (shown.through ?? today) ? { ...shown, through: day } : shown;
+        });
+      }),
+    [],
+  );
+
+  return {
+    lines,
+    landed,
+    readOlder: () =>
+      hasMore && setExtent((shown) => ({ ...shown, minLines: lines.length + LINES_AT_A_TIME })),
+    toggleScheduled: useCallback(
+      () => setExtent((shown) => ({ ...shown, isScheduledOpen: !shown.isScheduledOpen })),
+      [],
+    ),
+  };
+}

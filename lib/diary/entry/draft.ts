@@ -1,0 +1,21 @@
+import { findRecord } from '../records';
+import { withLivingStickers, withLivingTags } from '../references';
+import type { Diary, PhotoSource } from '../shape';
+import type { EntryValues } from './values';
+
+/** An unfinished entry. `awaiting` says that the camera or the picker was open over it. */
+export type Draft = { values: EntryValues; awaiting?: PhotoSource };
+
+/** False for a draft that was saved just before the app stopped, and for an edit that was left. */
+export function isUnfinished(diary: Diary, { values, awaiting }: Draft): boolean {
+  const isSaved = findRecord(diary, values.id) !== undefined;
+  return values.isEdit ? isSaved && awaiting !== undefined : !isSaved;
+}
+
+export function resumedEntry(diary: Diary, { values }: Draft): EntryValues {
+  return {
+    ...withLivingTags(diary, values),
+    photo: withLivingStickers(diary, values.photo),
+    datedBy: values.datedBy === 'now' ? 'draft' : values.datedBy,
+  };
+}

@@ -1,0 +1,75 @@
+import type { Money } from '@/lib/basics/money';
+import { dayOf, monthOf, type Day, type Stamp } from '@/lib/basics/time';
+import { isScheduled } from '@/lib/diary/records';
+import type { Diary, DiaryRecord } from '@/lib/diary/shape';
+import { daysOf, recordsOn } from './days';
+import { lastSevenDays } from './recent';
+import { totalsOf } from './totals';
+
+export type DayLine = { kind: 'day'; key: string; day: Day; totals: Money[]; hasScheduled: boolean };
+export type RecordLine = {
+  kind: 'record';
+  key: string;
+  record: DiaryRecord;
+  isFirst: boolean;
+  isLast: boolean;
+};
+export type FoldLine = { kind: 'fold'; key: string; count: number; isOpen: boolean };
+export type TimelineLine = DayLine | RecordLine | FoldLine | { kind: 'earlier'; key: string };
+
+export type TimelineExtent = {
+  isScheduledOpen: boolean;
+  /** Older days are left unread once there are this many lines… */
+  minLines: number;
+  /** …and this day has been reached. */
+  through?: Day;
+};
+
+/** A day's heading and its records. */
+export function dayLines(diary: Diary, day: Day, now: Stamp): (DayLine | RecordLine)[] {
+  const records = recordsOn(diary, day);
+  const totals = totalsOf(records, diary.settings.defaultCurrency);
+  const hasScheduled = records.some((record) => isScheduled(record, now));
+  return [
+    { kind: 'day', key: day, day, totals, hasScheduled },
+    ...records.map((record, index): RecordLine => ({
+      kind: 'record',
+      key: record.id,
+      record,
+      isFirst: index === 0,
+      isLast: index === records.length - 1,
+    })),
+  ];
+}
+
+function scheduledLines(diary: Diary, now: Stamp, isOpen: boolean): TimelineLine[] {
+  const later = diary.months
+    .filter((page) => page.month >= monthOf(now))
+    .flatMap((page) => [...daysOf(page)])
+    .filter(([day]) => day > dayOf(now));
+  const count = later.reduce((sum, [, records]) => sum + records.length, 0);
+  if (count === 0) return [];
+  const unfolded = isOpen ? later.flatMap(([day]) => dayLines(diary, day, now)) : [];
+  return [{ kind: 'fold', key: 'scheduled', count, isOpen }, ...unfolded];
+}
+
+/** The top of the Timeline, as far down as it is wanted: its cost does not grow with the diary. */
+export function timelineOf(
+  diary: Diary,
+  now: Stamp,
+  { isScheduledOpen, minLines, through = dayOf(now) }: TimelineExtent,
+): { lines: TimelineLine[]; hasMore: boolean } {
+  const week = lastSevenDays(dayOf(now));
+  const weekStart = week.at(-1)!;
+  const lines = scheduledLines(diary, now, isScheduledOpen);
+  lines.push(...week.flatMap((day) => dayLines(diary, day, now)), { kind: 'earlier', key: 'earlier' });
+
+  for (const page of diary.months) {
+    for (const day of daysOf(page).keys()) {
+      if (day >= weekStart) continue;
+      if (lines.length >= minLines && day < through) return { lines, hasMore: true };
+      lines.push(...dayLines(diary, day, now));
+    }
+  }
+  return { lines, hasMore: false };
+}
