@@ -8,6 +8,7 @@ import type { Moment, Revision } from '@/lib/diary/change';
 import { isScheduled, photoOf } from '@/lib/diary/records';
 import type { Diary, DiaryRecord, Photo, Tag } from '@/lib/diary/shape';
 import { useLive } from '@/lib/state/live';
+import { announce } from '@/lib/state/notices';
 
 /** For other hooks; a component gets at the device only through one of those. */
 export function useServices(): Services {
@@ -61,5 +62,14 @@ export function useChange(): SaveChange {
   return useCallback(
     (change) => changeDiary(services, (diary) => change(diary, services.device)),
     [services],
+  );
+}
+
+/** As `useChange`, for a control that has no place of its own for an error: a failure becomes a notice. */
+export function useChangeOrSay(): (...change: Parameters<SaveChange>) => void {
+  const save = useChange();
+  return useCallback(
+    (change) => void save(change).then((saved) => saved.ok || announce(saved.reason)),
+    [save],
   );
 }

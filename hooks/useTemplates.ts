@@ -6,7 +6,7 @@ import type { Template } from '@/lib/diary/shape';
 import { templatesOf } from '@/lib/views/templates';
 import { confirmSaved } from './entry/confirmSaved';
 import { openEntry } from './navigation';
-import { useChange, useDiary, useDiaryPart, useNow, useServices } from './useDiary';
+import { useChangeOrSay, useDiary, useDiaryPart, useNow, useServices } from './useDiary';
 import { announce } from './useNotice';
 
 export function useTemplates(): Template[] {
@@ -27,13 +27,10 @@ export function useLogAgain(): (template: Template) => Promise<void> {
   };
 }
 
-export function useHoldHint(): { isDue: boolean; dismiss(): Promise<void> } {
-  const change = useChange();
+export function useHoldHint(): { isDue: boolean; dismiss(): void } {
+  const change = useChangeOrSay();
   return {
     isDue: useDiaryPart((diary) => !diary.settings.holdHintSeen),
-    async dismiss() {
-      const saved = await change((diary) => success(withSettings(diary, { holdHintSeen: true })));
-      if (!saved.ok) announce(saved.reason);
-    },
+    dismiss: () => change((diary) => success(withSettings(diary, { holdHintSeen: true }))),
   };
 }

@@ -68,7 +68,7 @@ export function AmountBox({ values, error, update, onFocus }: Props): ReactNode 
 }
 
 const useStyles = themedStyles((colors) => ({
-  ground: { paddingHorizontal: GUTTER, paddingBottom: 4, backgroundColor: colors.background },
+  ground: { paddingHorizontal: GUTTER, paddingBottom: 2, backgroundColor: colors.background },
   box: {
     paddingLeft: 9,
     paddingRight: 15,

@@ -9,6 +9,7 @@ import { useOtherDrafts, usePrefill } from '@/hooks/entry/useEntryOffers';
 import { useTemplates } from '@/hooks/useTemplates';
 import { GUTTER, TARGET } from '@/lib/look/metrics';
 import { DraftTile } from './DraftTile';
+import { useChosenInView } from './useChosenInView';
 
 type Props = { entryId: string; chosenKey: string | undefined; update: UpdateEntry };
 
@@ -18,6 +19,7 @@ export const OfferStrip = memo(function OfferStrip({ entryId, chosenKey, update 
   const { drafts, discard } = useOtherDrafts(entryId);
   const prefill = usePrefill(update);
   const [isShowingAll, setShowingAll] = useState(false);
+  const { scrollProps, placeChip } = useChosenInView(chosenKey ? [chosenKey] : []);
 
   if (templates.length + drafts.length === 0) {
     return (
@@ -29,6 +31,8 @@ export const OfferStrip = memo(function OfferStrip({ entryId, chosenKey, update 
   return (
     <View style={styles.strip}>
       <ScrollView
+        key={drafts.length}
+        {...scrollProps}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -42,6 +46,7 @@ export const OfferStrip = memo(function OfferStrip({ entryId, chosenKey, update 
             key={template.key}
             template={template}
             among={templates}
+            onLayout={({ nativeEvent }) => placeChip(template.key, nativeEvent.layout)}
             isChosen={template.key === chosenKey}
             onPress={() => prefill(template.key === chosenKey ? undefined : template)}
           />

@@ -27,7 +27,7 @@ export const TagGroups = memo(function TagGroups({ chosenIds, error, update }: P
   }
 
   return (
-    <View testID="tag-groups">
+    <View testID="tag-groups" style={styles.groups}>
       {TAG_GROUPS.map((group, index) => (
         <View key={group}>
           {index > 0 && <View style={styles.divider} />}
@@ -52,11 +52,12 @@ export const TagGroups = memo(function TagGroups({ chosenIds, error, update }: P
 });
 
 const useStyles = themedStyles((colors) => ({
+  groups: { paddingTop: 3 },
   divider: { height: 1, marginVertical: 1, marginHorizontal: GUTTER, backgroundColor: colors.outline },
   error: { paddingHorizontal: GUTTER + 4, paddingBottom: 8, paddingTop: 2 },
   outline: {
     position: 'absolute',
-    top: -2,
+    top: 0,
     bottom: 0,
     left: 8,
     right: 8,

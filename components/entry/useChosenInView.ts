@@ -9,7 +9,7 @@ type ChosenInView = {
 };
 
 /** Scrolls a row of chips to the chosen ones, or reports that they are too far apart to be seen at once. */
-export function useChosenInView(chosenIds: readonly string[], onTooWide: () => void): ChosenInView {
+export function useChosenInView(chosenIds: readonly string[], onTooWide?: () => void): ChosenInView {
   const ref = useRef<ScrollView>(null);
   const places = useRef(new Map<string, LayoutRectangle>());
   const view = useRef({ x: 0, width: 0 });
@@ -21,7 +21,7 @@ export function useChosenInView(chosenIds: readonly string[], onTooWide: () => v
     const left = Math.min(...chosen.map((place) => place.x));
     const right = Math.max(...chosen.map((place) => place.x + place.width));
     const margin = Math.min(GUTTER, width - (right - left));
-    if (margin < 0) onTooWide();
+    if (margin < 0) onTooWide?.();
     else if (left < x) ref.current?.scrollTo({ x: left - margin, animated: false });
     else if (right > x + width) ref.current?.scrollTo({ x: right - width + margin, animated: false });
   });

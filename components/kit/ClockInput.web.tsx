@@ -26,7 +26,7 @@ export function ClockInput({ mode, label, value, onChange }: ClockFieldProps): R
         padding: '0 12px',
         border: 0,
         borderRadius: 12,
-        font: '600 16px system-ui, sans-serif',
+        font: '600 16px -apple-system, "Segoe UI", Roboto, system-ui',
         color: colors.text,
         background: colors.fill,
         colorScheme: useScheme(),

@@ -33,6 +33,7 @@ export function NoticeBar(): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   bar: {
+    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: GUTTER,

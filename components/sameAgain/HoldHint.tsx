@@ -16,7 +16,7 @@ export function HoldHint(): ReactNode {
       <Copy variant="small" tone="muted" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.text}>
         Hold a tile to log it as it is.
       </Copy>
-      <PillButton mode="text" label="Got it" onPress={() => void dismiss()} />
+      <PillButton mode="text" label="Got it" onPress={dismiss} />
     </View>
   );
 }

@@ -46,7 +46,7 @@ export function Tile({ photo, tagIds, title, suffix, detail, isChosen, style, ..
 const useStyles = themedStyles((colors) => ({
   tile: {
     height: 52,
-    maxWidth: 210,
+    maxWidth: 190,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

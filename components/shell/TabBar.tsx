@@ -24,11 +24,12 @@ export function TabBar(): ReactNode {
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 14 },
         tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },
       }}
     >
       <Tabs.Screen name="index" options={tab('Spending', 'image-multiple')} />
+      <Tabs.Screen name="settings" options={tab('Settings', 'cog-outline')} />
     </Tabs>
   );
 }

@@ -9,7 +9,7 @@ import { Line } from './Line';
 import { heightOf, offsetsOf } from './lineHeights';
 import { LinkLine } from './LinkLine';
 import { NoRecords } from './NoRecords';
-import { useLanding, type Viewport } from './useLanding';
+import { COVERED_HEIGHT, useLanding, type Viewport } from './useLanding';
 
 type Props = { headerAction: ReactNode; onEarlierDay(): void };
 
@@ -67,6 +67,7 @@ export function TimelineList({ headerAction, onEarlierDay }: Props): ReactNode {
         viewport.current.height = nativeEvent.layout.height || viewport.current.height;
       }}
       onScroll={(event) => {
+        if (event.nativeEvent.layoutMeasurement.height === 0) return;
         viewport.current.top = event.nativeEvent.contentOffset.y;
         onScroll(event);
       }}
@@ -80,4 +81,4 @@ export function TimelineList({ headerAction, onEarlierDay }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: 140 } });
+const styles = StyleSheet.create({ content: { paddingBottom: COVERED_HEIGHT } });

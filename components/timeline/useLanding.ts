@@ -6,7 +6,7 @@ import type { TimelineLine } from '@/lib/views/timeline';
 
 const GLOW_MS = 1_600;
 /** What the dock and a notice cover. */
-const COVERED_HEIGHT = 150;
+export const COVERED_HEIGHT = 176;
 
 export type Viewport = { top: number; height: number };
 type Span = { offset: number; length: number };

@@ -90,9 +90,22 @@ export function showAmountInput(input: AmountInput, currency: string, style: Mon
   return currencyPrefix(currency, style) + showDecimal(input.text, style);
 }
 
+/** One edit at a caret: the text that it left on either side, and what it put between. */
+function editBetween(before: string, after: string): { head: string; inserted: string; tail: string } {
+  const shorter = Math.min(before.length, after.length);
+  let start = 0;
+  while (start < shorter && before[start] === after[start]) start++;
+  const end = after.length - (shorter - start);
+  const tail = after.slice(end);
+  // Anything else replaced the text as a whole.
+  if (!before.endsWith(tail) || before.length - after.length > 1)
+    return { head: '', inserted: after, tail: '' };
+  return { head: after.slice(0, start), inserted: after.slice(start, end), tail };
+}
+
 /**
- * The field after a keyboard changed its text to `edited`. Typing or erasing at the end leaves out the
- * grouping that the app added, or "₩4,500" and a "0" would be read as "4,5000".
+ * The field after a keyboard changed its text to `edited`. The sign and grouping that the app added
+ * are left out, or "$4,560" less a digit would be read as 4.60.
  */
 export function editAtCaret(
   input: AmountInput,
@@ -101,18 +114,11 @@ export function editAtCaret(
   style: MoneyStyle,
 ): AmountInput {
   if (input.origin === 'typed') return typedAmount(edited);
-  const shown = showAmountInput(input, currency, style);
-  const bare = bareText(input, style);
-  if (edited === shown.slice(0, -1)) return typedAmount(bare.slice(0, -1));
-  if (input.origin === 'prefill') return typedAmount(insertedText(shown, edited) ?? edited);
-  return typedAmount(edited.startsWith(shown) ? bare + edited.slice(shown.length) : edited);
-}
-
-function insertedText(before: string, after: string): string | undefined {
-  const added = after.length - before.length;
-  for (let caret = before.length; added > 0 && caret >= 0; caret--) {
-    if (after.slice(0, caret) + after.slice(caret + added) === before)
-      return after.slice(caret, caret + added);
-  }
-  return undefined;
+  const { head, inserted, tail } = editBetween(showAmountInput(input, currency, style), edited);
+  if (inserted && input.origin === 'prefill') return typedAmount(inserted);
+  const figure = (part: string): string =>
+    [...part.replace(currencyPrefix(currency, style).trim(), '')]
+      .filter((character) => /\d/.test(character) || character === style.decimal)
+      .join('');
+  return typedAmount(figure(head) + inserted + figure(tail));
 }

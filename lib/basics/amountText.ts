@@ -8,6 +8,7 @@ const LOCAL_SIGNS: Record<string, string[]> = {
   INR: ['rs'],
   JPY: ['円'],
   KRW: ['원'],
+  PEN: ['S/'],
   VND: ['đ', 'vnđ'],
 };
 
@@ -19,22 +20,21 @@ function isGrouped(text: string): boolean {
   return GROUPS_OF_THREE.test(text) || INDIAN_GROUPS.test(text);
 }
 
-function isOwnSign(text: string, currency: string): boolean {
-  const plain = (name: string): string => name.toLowerCase().replace(/[ .]/g, '');
+/** Longest first, so that "kr." is taken whole and its dot is not left as a decimal mark. */
+function ownSigns(currency: string): string[] {
   const sign = signOf(currency);
-  // "$", "A$", "AU$" and "AUD $" all name the Australian dollar.
+  // "$", "A$", "AU$" and "AUD$" all name the Australian dollar.
   const prefixed = [0, 1, 2, 3].map((letters) => currency.slice(0, letters) + sign);
-  return [currency, ...prefixed, ...(LOCAL_SIGNS[currency] ?? [])].map(plain).includes(plain(text));
+  const signs = [...prefixed, ...(LOCAL_SIGNS[currency] ?? [])];
+  const abbreviations = signs.filter((name) => /[a-z]$/.test(name)).map((name) => `${name}.`);
+  return [currency, `${currency} ${sign}`, ...signs, ...abbreviations].sort((a, b) => b.length - a.length);
 }
 
 function withoutOwnSign(text: string, currency: string): string {
-  const drop = (end: string): string => (isOwnSign(end, currency) ? '' : end);
-  // A dot after letters ends an abbreviation ("Rs.50"); after a sign or the code it is a decimal mark.
-  const leading = text.toUpperCase().startsWith(currency) ? /^[^\d.,-]+/ : /^[^\d.,-]*[a-z]\.|^[^\d.,-]+/i;
-  return text
-    .replace(leading, drop)
-    .replace(/[^\d.,'–-][^\d]*$/, drop)
-    .trim();
+  const signs = ownSigns(currency).map((sign) => sign.toLowerCase());
+  const rest = text.slice(signs.find((sign) => text.toLowerCase().startsWith(sign))?.length);
+  const trailing = signs.find((sign) => rest.toLowerCase().endsWith(sign)) ?? '';
+  return rest.slice(0, rest.length - trailing.length).trim();
 }
 
 /** Reads typed or pasted text whole, or names what is wrong with it. */

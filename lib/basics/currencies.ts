@@ -9,6 +9,7 @@ const FALLBACK_CURRENCY = 'KRW';
 
 // ISO 4217 amendments that are newer than the currency-codes package.
 const ADDED: Currency[] = [
+  { code: 'XAD', name: 'Arab Accounting Dinar', decimals: 2, countries: [] },
   { code: 'XCG', name: 'Caribbean Guilder', decimals: 2, countries: ['Curaçao', 'Sint Maarten'] },
 ];
 const WITHDRAWN = /^(ANG|BGN|CUC)$/;
@@ -52,10 +53,12 @@ export function signOf(code: string): string {
 
 /** Current currencies by code, name or country; matches on the code come first. */
 export function searchCurrencies(query: string): Currency[] {
-  const wanted = foldText(query);
+  // ISO writes "Viet Nam".
+  const squeezed = (text: string): string => foldText(text).replaceAll(' ', '');
+  const wanted = squeezed(query);
   const rank = ({ code }: Currency): number => (code.toLowerCase().startsWith(wanted) ? 0 : 1);
   return [...known.values()]
     .filter(({ code }) => isCurrent(code))
-    .filter(({ code, name, countries }) => foldText([code, name, ...countries].join(' ')).includes(wanted))
+    .filter(({ code, name, countries }) => squeezed([code, name, ...countries].join()).includes(wanted))
     .sort((a, b) => rank(a) - rank(b) || compareText(a.code, b.code));
 }
