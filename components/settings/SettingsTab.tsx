@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ActionRow } from '@/components/kit/ActionRow';
 import { Panel } from '@/components/kit/Panel';
 import { ScrollScreen } from '@/components/kit/ScrollScreen';
 import { DefaultCurrencyRow } from './DefaultCurrencyRow';
@@ -8,6 +10,14 @@ export function SettingsTab(): ReactNode {
     <ScrollScreen isTab title="Settings">
       <Panel>
         <DefaultCurrencyRow />
+        <ActionRow icon="tag-outline" label="Tags" onPress={() => router.navigate('/tags')} />
+        <ActionRow icon="repeat" label="Recurring items" onPress={() => router.navigate('/recurring')} />
+        <ActionRow icon="sticker-emoji" label="Sticker packs" onPress={() => router.navigate('/stickers')} />
+        <ActionRow
+          icon="wallet-outline"
+          label="Spare money"
+          onPress={() => router.navigate('/spare-money')}
+        />
       </Panel>
     </ScrollScreen>
   );
