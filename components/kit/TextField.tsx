@@ -6,10 +6,15 @@ import { BareInput } from './BareInput';
 import { Copy } from './Copy';
 import { FieldError } from './FieldError';
 
-type Props = TextInputProps & { label: string; error?: string };
+type Props = TextInputProps & {
+  label: string;
+  /** A line under the value, which gives way to the error. */
+  note?: string;
+  error?: string;
+};
 
 /** A label-over-value form row, for a Panel. */
-export function TextField({ label, error, ...input }: Props): ReactNode {
+export function TextField({ label, note, error, ...input }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.field, !!error && styles.refused]}>
@@ -18,6 +23,11 @@ export function TextField({ label, error, ...input }: Props): ReactNode {
       </Copy>
       <BareInput aria-label={label} style={styles.input} {...input} />
       <FieldError message={error} style={styles.error} />
+      {!error && note && (
+        <Copy variant="caption" tone="muted" style={styles.note}>
+          {note}
+        </Copy>
+      )}
     </View>
   );
 }
@@ -33,4 +43,5 @@ const useStyles = themedStyles((colors) => ({
   refused: { borderColor: colors.text },
   input: { marginTop: -4, fontWeight: '600' },
   error: { paddingBottom: 8 },
+  note: { marginTop: -4, paddingBottom: 8 },
 }));

@@ -14,7 +14,7 @@ export type DiaryRecord = {
   photoId?: string;
   memo?: string;
   kind: 'normal' | 'instalment' | 'recurringInstance';
-  /** The Instalment or the Recurring item that made this record. */
+  /** The Instalment or the Recurring item that made this record. An instance outlives a deleted item. */
   parentId?: string;
   splitShare?: number;
   reimbursed: number;
@@ -81,8 +81,10 @@ export type Tag = {
 /** The parent of a plan's payments. It is no record, so it is in no total. */
 export type Instalment = {
   id: string;
+  /** The sum of the payments that exist. */
   total: number;
   currency: string;
+  /** A deleted payment leaves its month empty, so there may be fewer payments than months. */
   months: number;
   startMonth: Month;
   /** Kept here because a short month clamps the day on a payment. */
@@ -92,6 +94,7 @@ export type Instalment = {
 
 export type Recurring = {
   id: string;
+  /** Empty when it was made from a nameless record. */
   name: string;
   amount: number;
   currency: string;
@@ -102,8 +105,10 @@ export type Recurring = {
   splitShare?: number;
 };
 
+/** One for each means and currency, at most. */
 export type Balance = {
   means: 'cash' | 'bank' | 'easypay';
+  /** May be zero, and the bank's may be negative. */
   amount: number;
   currency: string;
   updatedAt: string;
