@@ -6,12 +6,12 @@ import type { Template } from '@/lib/diary/shape';
 import { templatesOf } from '@/lib/views/templates';
 import { confirmSaved } from './entry/confirmSaved';
 import { openEntry } from './navigation';
-import { useChangeOrSay, useDiary, useDiaryPart, useNow, useServices } from './useDiary';
+import { useChangeOrSay, useDiaryPart, useServices } from './useDiary';
 import { announce } from './useNotice';
+import { useDiaryInTab } from './useSeenDiary';
 
 export function useTemplates(): Template[] {
-  const diary = useDiary();
-  const now = useNow();
+  const { diary, now } = useDiaryInTab();
   return useMemo(() => templatesOf(diary, now), [diary, now]);
 }
 

@@ -3,7 +3,7 @@ import { dayOf } from '@/lib/basics/time';
 import { useHandOff } from '@/lib/state/handOff';
 import { useLive } from '@/lib/state/live';
 import { timelineOf, type TimelineExtent, type TimelineLine } from '@/lib/views/timeline';
-import { useDiary, useNow } from './useDiary';
+import { useDiaryInTab } from './useSeenDiary';
 
 const LINES_AT_A_TIME = 200;
 
@@ -16,8 +16,7 @@ type TimelineState = {
 };
 
 export function useTimeline(): TimelineState {
-  const diary = useDiary();
-  const now = useNow();
+  const { diary, now } = useDiaryInTab();
   const landed = useHandOff((handOff) => handOff.landed);
   const [extent, setExtent] = useState<TimelineExtent>({ isScheduledOpen: false, minLines: LINES_AT_A_TIME });
   const { lines, hasMore } = useMemo(() => timelineOf(diary, now, extent), [diary, now, extent]);

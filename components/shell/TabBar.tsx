@@ -1,7 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useNavigationState } from 'expo-router/react-navigation';
 import type { ComponentProps, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph, type GlyphName } from '@/components/kit/Glyph';
+import { Layer } from '@/components/kit/Layer';
 import { useColors } from '@/hooks/useColors';
 
 const BAR_HEIGHT = 56;
@@ -14,11 +16,18 @@ function tab(title: string, icon: GlyphName): ComponentProps<typeof Tabs.Screen>
   };
 }
 
+/** In a browser the navigator only stacks its tabs, and the keyboard would reach those behind. */
+function TabScene({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
+  const isChosen = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  return <Layer isShown={isChosen}>{children}</Layer>;
+}
+
 export function TabBar(): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
+      screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
@@ -29,6 +38,8 @@ export function TabBar(): ReactNode {
       }}
     >
       <Tabs.Screen name="index" options={tab('Spending', 'image-multiple')} />
+      <Tabs.Screen name="calendar" options={tab('Calendar', 'calendar-month-outline')} />
+      <Tabs.Screen name="dashboard" options={tab('Dashboard', 'chart-donut')} />
       <Tabs.Screen name="settings" options={tab('Settings', 'cog-outline')} />
     </Tabs>
   );

@@ -1,12 +1,9 @@
-import type { Money } from '@/lib/basics/money';
 import { dayOf, monthOf, type Day, type Stamp } from '@/lib/basics/time';
-import { isScheduled } from '@/lib/diary/records';
 import type { Diary, DiaryRecord } from '@/lib/diary/shape';
-import { daysOf, recordsOn } from './days';
+import { daysOf, recordsOn, summaryOf, type DaySummary } from './days';
 import { lastSevenDays } from './recent';
-import { totalsOf } from './totals';
 
-export type DayLine = { kind: 'day'; key: string; day: Day; totals: Money[]; hasScheduled: boolean };
+export type DayLine = DaySummary & { kind: 'day'; key: string };
 export type RecordLine = {
   kind: 'record';
   key: string;
@@ -28,10 +25,8 @@ export type TimelineExtent = {
 /** A day's heading and its records. */
 export function dayLines(diary: Diary, day: Day, now: Stamp): (DayLine | RecordLine)[] {
   const records = recordsOn(diary, day);
-  const totals = totalsOf(records, diary.settings.defaultCurrency);
-  const hasScheduled = records.some((record) => isScheduled(record, now));
   return [
-    { kind: 'day', key: day, day, totals, hasScheduled },
+    { kind: 'day', key: day, ...summaryOf(diary, day, now) },
     ...records.map((record, index): RecordLine => ({
       kind: 'record',
       key: record.id,

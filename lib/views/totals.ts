@@ -13,3 +13,8 @@ export function totalsOf(records: readonly DiaryRecord[], defaultCurrency: strin
     compareText(rank(a), rank(b)),
   );
 }
+
+/** My amounts added up, for records that are all in one currency. */
+export function sumOf(records: readonly DiaryRecord[]): number {
+  return records.reduce((sum, record) => sum + myAmount(record), 0);
+}

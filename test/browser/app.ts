@@ -24,6 +24,7 @@ export class App {
   /** The last button of that name, which is the one in a dialog if there are two. */
   button = (name) => this.page.getByRole('button', { name: startsWith(name) }).last();
   tab = (name) => this.page.getByRole('tab', { name });
+  choice = (name) => this.page.getByRole('radio', { name, exact: true });
   tag = (name) => this.page.getByRole('checkbox', { name, exact: true });
   field = (name) => this.page.getByRole('textbox', { name, exact: true });
   text = (text) => this.page.getByText(text, { exact: true }).filter({ visible: true });

@@ -1,6 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState, Platform } from 'react-native';
 import { allRecords } from '@/lib/diary/records';
+import { useBrowsing } from '@/lib/state/browsing';
 import { useHandOff } from '@/lib/state/handOff';
 import { useLive } from '@/lib/state/live';
 import { useNoticeState } from '@/lib/state/notices';
@@ -17,7 +18,7 @@ export const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 /** Starts the whole app on the imaginary phone. */
 export async function launch(initialUrl = '/') {
   const now = new Date();
-  for (const store of [useStartUpState, useNoticeState, useHandOff])
+  for (const store of [useStartUpState, useNoticeState, useHandOff, useBrowsing])
     store.setState(store.getInitialState(), true);
   renderRouter('./app', { initialUrl });
   jest.setSystemTime(now);
@@ -37,6 +38,8 @@ export async function relaunch() {
 }
 
 export const button = (name) => screen.getAllByRole('button', { name: startsWith(name) }).at(-1);
+export const tab = (name) => screen.getByLabelText(name);
+export const choice = (name) => screen.getByRole('radio', { name });
 export const tag = (name) => screen.getByRole('checkbox', { name });
 export const field = (label) => screen.getByLabelText(label);
 export const savedRecords = () => allRecords(useLive.getState().diary);

@@ -1,0 +1,1 @@
+export { DashboardTab as default } from '@/components/dashboard/DashboardTab';

@@ -1,0 +1,33 @@
+import { useIsFocused } from 'expo-router';
+import { createContext, use, useState } from 'react';
+import { useStore, type StoreApi } from 'zustand';
+import type { Stamp } from '@/lib/basics/time';
+import type { Diary } from '@/lib/diary/shape';
+import { useLive } from '@/lib/state/live';
+
+export type SeenDiary = { diary: Diary; now: Stamp };
+
+/** False inside a tab, or a side of the Spending tab, that is kept but not shown. */
+export const IsLayerShown = createContext(true);
+
+function useStoreWhile<State>(store: StoreApi<State>, isWatched: boolean): State {
+  const [lastSeen, setLastSeen] = useState(store.getState);
+  const seen = useStore(store, (state) => (isWatched ? state : lastSeen));
+  if (seen !== lastSeen) setLastSeen(seen);
+  return seen;
+}
+
+/** A store's state. It stands still while the screen is out of sight, and catches up before that is drawn again. */
+export function useInFront<State>(store: StoreApi<State>): State {
+  const isFocused = useIsFocused();
+  return useStoreWhile(store, use(IsLayerShown) && isFocused);
+}
+
+export function useDiaryInFront(): SeenDiary {
+  return useInFront(useLive);
+}
+
+/** Stands still only in a hidden tab, so that opening Record Entry over the caller does not redraw it. */
+export function useDiaryInTab(): SeenDiary {
+  return useStoreWhile(useLive, use(IsLayerShown));
+}

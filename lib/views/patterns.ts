@@ -1,0 +1,53 @@
+import { cached } from '@/lib/basics/cached';
+import { grouped } from '@/lib/basics/grouped';
+import { dayOf, weekdayOf, type Day, type Stamp } from '@/lib/basics/time';
+import type { DefaultTagId } from '@/lib/diary/defaultTags';
+import { isScheduled } from '@/lib/diary/records';
+import type { DiaryRecord } from '@/lib/diary/shape';
+import { everyDayOf } from './days';
+import type { MonthSpending } from './month';
+import { sumOf } from './totals';
+
+export type Pattern = {
+  total: number;
+  /** What has been spent so far, over the days so far. Unknown until one such day has come. */
+  perDay?: number;
+};
+export type Patterns = Record<'alone' | 'withOthers' | 'weekend' | 'weekday', Pattern>;
+
+const ALONE: DefaultTagId = 'alone';
+const OTHERS: DefaultTagId[] = ['friends', 'partner', 'family', 'coworkers'];
+
+function companyOf({ tagIds }: DiaryRecord): keyof Patterns | undefined {
+  if (OTHERS.some((id) => tagIds.includes(id))) return 'withOthers';
+  return tagIds.includes(ALONE) ? 'alone' : undefined;
+}
+
+const partOfWeek = (day: Day): keyof Patterns => ([0, 6].includes(weekdayOf(day)) ? 'weekend' : 'weekday');
+
+const byPattern = cached(
+  (records: readonly DiaryRecord[]) =>
+    new Map([
+      ...grouped(records, companyOf),
+      ...grouped(records, (record) => partOfWeek(dayOf(record.occurredAt))),
+    ]),
+);
+
+export function patternsOf({ month, records }: MonthSpending, now: Stamp): Patterns {
+  const today = dayOf(now);
+  const daysSoFar = everyDayOf(month).filter((day) => day <= today);
+  const weekSoFar = grouped(daysSoFar, partOfWeek);
+
+  function pattern(name: keyof Patterns, days: readonly Day[] = []): Pattern {
+    const own = byPattern(records).get(name) ?? [];
+    const spent = sumOf(own.filter((record) => !isScheduled(record, now)));
+    return { total: sumOf(own), perDay: days.length > 0 ? Math.round(spent / days.length) : undefined };
+  }
+
+  return {
+    alone: pattern('alone', daysSoFar),
+    withOthers: pattern('withOthers', daysSoFar),
+    weekend: pattern('weekend', weekSoFar.get('weekend')),
+    weekday: pattern('weekday', weekSoFar.get('weekday')),
+  };
+}
