@@ -10,7 +10,13 @@ export function useStartUp(): StartUp {
   return useStartUpState();
 }
 
+/** False for the moment after launch in which a long diary's older months are still being read. */
+export function useIsDiaryWhole(): boolean {
+  return useStartUpState(({ phase }) => phase === 'ready');
+}
+
 export function useUpkeep(): void {
   const services = useServices();
-  useEffect(() => startUpkeep(services), [services]);
+  const isWhole = useIsDiaryWhole();
+  useEffect(() => (isWhole ? startUpkeep(services) : undefined), [services, isWhole]);
 }

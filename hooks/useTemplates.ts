@@ -9,10 +9,13 @@ import { openEntry } from './navigation';
 import { useChangeOrSay, useDiaryPart, useServices } from './useDiary';
 import { announce } from './useNotice';
 import { useDiaryInTab } from './useSeenDiary';
+import { useIsDiaryWhole } from './useStartUp';
 
-export function useTemplates(): Template[] {
+/** Undefined until the diary is whole, since the counts would be short. */
+export function useTemplates(): Template[] | undefined {
   const { diary, now } = useDiaryInTab();
-  return useMemo(() => templatesOf(diary, now), [diary, now]);
+  const isWhole = useIsDiaryWhole();
+  return useMemo(() => (isWhole ? templatesOf(diary, now) : undefined), [diary, now, isWhole]);
 }
 
 /** Logs a template as it is. One that was split opens instead, since today's share is not known. */

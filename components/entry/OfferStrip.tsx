@@ -21,6 +21,7 @@ export const OfferStrip = memo(function OfferStrip({ entryId, chosenKey, update 
   const [isShowingAll, setShowingAll] = useState(false);
   const { scrollProps, placeChip } = useChosenInView(chosenKey ? [chosenKey] : []);
 
+  if (!templates) return <View style={styles.strip} />;
   if (templates.length + drafts.length === 0) {
     return (
       <Copy variant="caption" tone="muted" style={styles.howTo}>
@@ -66,7 +67,7 @@ export const OfferStrip = memo(function OfferStrip({ entryId, chosenKey, update 
 
 const styles = StyleSheet.create({
   howTo: { paddingHorizontal: GUTTER, paddingBottom: 8, textAlign: 'center' },
-  strip: { flexDirection: 'row', paddingBottom: 8 },
+  strip: { minHeight: 60, flexDirection: 'row', paddingBottom: 8 },
   tiles: { gap: 8, paddingHorizontal: GUTTER },
   all: { minWidth: TARGET, justifyContent: 'center', paddingLeft: 12, paddingRight: GUTTER + 4 },
 });

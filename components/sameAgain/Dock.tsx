@@ -14,7 +14,7 @@ const HOLD_ACTIONS = [{ name: 'longpress', label: 'Log it as it is' }];
 /** Every way to start a record, in reach of a thumb. */
 export function Dock(): ReactNode {
   const styles = useStyles();
-  const templates = useTemplates();
+  const templates = useTemplates() ?? [];
   const logAgain = useLogAgain();
   const hasTemplates = templates.length > 0;
   return (

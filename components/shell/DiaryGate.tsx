@@ -36,6 +36,8 @@ export function DiaryGate({ children }: { children: ReactNode }): ReactNode {
           <PillButton label="Try again" onPress={() => void retryStartUp()} />
         </BlankSlate>
       );
+    case 'partlyRead':
+      return children;
     case 'ready':
       if (!startUp.recovery) return children;
       return (

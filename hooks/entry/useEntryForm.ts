@@ -48,7 +48,6 @@ function earlyErrorsOf(values: EntryValues, separators: Separators): EntryErrors
 export function useEntryForm(start: EntryStart, write: () => Promise<Result<unknown>>): EntryForm {
   const { device, drafts } = useServices();
   const separators = useMoneyStyle();
-  const current = useRef(start.values);
   const phase = useRef<Phase>('open');
 
   const formik = useFormik({
@@ -58,6 +57,8 @@ export function useEntryForm(start: EntryStart, write: () => Promise<Result<unkn
     validate: (values) => errorsOf(values, separators),
     onSubmit: () => finishWith(write),
   });
+  // Formik works on a deep copy of the values; starting from it lets memoised parts rest at the first key.
+  const current = useRef(formik.values);
 
   const update: UpdateEntry = useStableCallback((edit) => {
     if (phase.current === 'finished') return;

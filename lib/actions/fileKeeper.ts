@@ -2,7 +2,7 @@ import { createQueue, type Queue } from '@/lib/basics/queue';
 import { success } from '@/lib/basics/result';
 import { droppedPaths, PHOTO_FOLDER, STICKER_FOLDER, unnamedPaths } from '@/lib/diary/files';
 import type { Disk } from '@/lib/ports/disk';
-import type { OpenedStore } from '@/lib/ports/recordStore';
+import type { Condition, OpeningStore } from '@/lib/ports/recordStore';
 
 /** The only deleter of photos and stickers. A file stays while the diary or a hold names it. */
 export type FileKeeper = {
@@ -16,13 +16,25 @@ export type FileKeeper = {
   sweep(): Promise<void>;
 };
 
-export function createFileKeeper(disk: Disk, { store, hasSetAside }: OpenedStore): FileKeeper {
-  const enqueue = createQueue();
+export function createFileKeeper(disk: Disk, { store, whole }: OpeningStore): FileKeeper {
+  const inTurn = createQueue();
+  // On a part of the diary, the photos of all older months would look unused.
+  const enqueue: Queue = (task) =>
+    inTurn(async () => {
+      await condition();
+      return task();
+    });
   const holds = new Set<{ paths: readonly string[] }>();
   /** Files that may be unused, and whether database.json.prev may still name each. */
   const suspects = new Map<string, boolean>();
 
   store.subscribe((revision) => droppedPaths(revision).forEach((path) => suspects.set(path, true)));
+
+  async function condition(): Promise<Condition> {
+    const read = await whole;
+    if (!read.ok) throw new Error(read.reason);
+    return read.value;
+  }
 
   function unheld(paths: Iterable<string>): string[] {
     const held = new Set([...holds].flatMap((hold) => hold.paths));
@@ -47,7 +59,7 @@ export function createFileKeeper(disk: Disk, { store, hasSetAside }: OpenedStore
 
   async function suspectAll(): Promise<void> {
     // A diary that was set aside may name photos that this one does not.
-    if (hasSetAside) return;
+    if ((await condition()).hasSetAside) return;
     for (const folder of [PHOTO_FOLDER, STICKER_FOLDER]) {
       const paths = (await disk.list(folder)).map((name) => `${folder}/${name}`);
       for (const path of unnamedPaths(store.diary(), paths)) suspects.set(path, true);

@@ -6,7 +6,11 @@ import { diaryOf, record, valueOf } from '@/test/support/diaries';
 import { breakDiskAt, installDiary, settle, startServices } from '@/test/support/services';
 import { disk } from './disk';
 
-const open = () => openStore(disk, () => freshDiary('KRW'));
+async function open() {
+  const { store, whole } = openStore(disk, freshDiary('KRW'));
+  const read = await whole;
+  return { ...read, value: { ...read.value, store } };
+}
 const idsIn = (store) =>
   store
     .list()

@@ -8,8 +8,10 @@ const encode = (text: string): Uint8Array => new TextEncoder().encode(text);
 const LINE_FEED = 0x0a;
 const COMMA = 0x2c;
 const CLOSING_BRACE = 0x7d;
+const BEFORE_MONTHS = ',"months":[\n';
+const AFTER_MONTHS = '\n]}\n';
 const BETWEEN_MONTHS = encode(',\n');
-const ENDING = encode('\n]}\n');
+const ENDING = encode(AFTER_MONTHS);
 
 const pageBytes = new WeakMap<MonthPage, Uint8Array>();
 
@@ -22,9 +24,22 @@ function bytesOf(page: MonthPage): Uint8Array {
 
 /** The content of database.json, in pieces. */
 export function diaryChunks({ months, ...head }: Diary): Uint8Array[] {
-  const opening = encode(`${JSON.stringify(head).slice(0, -1)},"months":[\n`);
+  const opening = encode(JSON.stringify(head).slice(0, -1) + BEFORE_MONTHS);
   const lines = months.flatMap((page) => [BETWEEN_MONTHS, bytesOf(page)]).slice(1);
   return [opening, ...lines, ENDING];
+}
+
+/** The text as documents of the same head and about `length` of months each; in any other layout, as one. */
+export function* diaryParts(text: string, length: number): Generator<string> {
+  const head = text.slice(0, text.indexOf('\n') + 1);
+  let start = head.length;
+  let end = head.endsWith(BEFORE_MONTHS) ? text.indexOf(',\n', start + length) : -1;
+  while (end >= 0) {
+    yield head + text.slice(start, end) + AFTER_MONTHS;
+    start = end + 2;
+    end = text.indexOf(',\n', start + length);
+  }
+  yield head + text.slice(start);
 }
 
 function startsWith(bytes: Uint8Array, start: Uint8Array): boolean {

@@ -2,6 +2,8 @@ import { isKnownCurrency } from '@/lib/basics/currencies';
 import { failure, success, type Result } from '@/lib/basics/result';
 import { SCHEMA_VERSION, type Diary, type MonthPage } from './shape';
 
+export type Recognised = Result<Diary, 'damaged' | 'newer'>;
+
 function isSoundPage({ month, records, photos }: MonthPage): boolean {
   return (
     records.every(
@@ -37,7 +39,7 @@ function isSound(diary: Diary): boolean {
 }
 
 /** The quick check that launch gives the app's own file. A restore applies the full schema. */
-export function recogniseDiary(text: string): Result<Diary, 'damaged' | 'newer'> {
+export function recogniseDiary(text: string): Recognised {
   try {
     const diary = JSON.parse(text) as Diary;
     if (diary.schemaVersion > SCHEMA_VERSION) return failure('newer');

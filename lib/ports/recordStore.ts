@@ -23,10 +23,16 @@ export type RecordStore = {
   subscribe(listener: (revision: Revision) => void): () => void;
 };
 
-export type OpenedStore = {
-  store: RecordStore;
+export type Condition = {
   /** A damaged diary file lies set aside, and may name photos that this diary does not. */
   hasSetAside: boolean;
   /** Set when this launch met a damaged file: what is open in its place. */
   recovery?: 'earlierCopy' | 'emptyDiary';
+};
+
+export type OpeningStore = {
+  /** Until `whole` has succeeded it may hold only the newest months, and its writes wait. */
+  store: RecordStore;
+  /** Rejects when the storage cannot be read. */
+  whole: Promise<Result<Condition>>;
 };

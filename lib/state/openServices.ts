@@ -6,26 +6,29 @@ import { success, type Result } from '@/lib/basics/result';
 import { isUnfinished } from '@/lib/diary/entry/draft';
 import { freshDiary } from '@/lib/diary/settings';
 import type { Device } from '@/lib/ports/device';
-import type { OpenedStore } from '@/lib/ports/recordStore';
+import type { Condition } from '@/lib/ports/recordStore';
 import { draftFile } from '@/lib/store/draftFile';
 import { openStore } from '@/lib/store/openStore';
 
-type Opened = { services: Services; recovery: OpenedStore['recovery'] };
+type Opened = { services: Services; recovery: Condition['recovery'] };
 
-/** Opens the diary and the drafts on a device. */
-export async function openServices(device: Device): Promise<Result<Opened>> {
+/** Opens the diary and the drafts on a device. `onPart` runs between the parts of a long diary. */
+export async function openServices(
+  device: Device,
+  onPart?: (services: Services) => Promise<void>,
+): Promise<Result<Opened>> {
+  const fresh = freshDiary(firstCurrency(device.locale().currency));
+  const opening = openStore(device.disk, fresh, async () => onPart?.(await assembled));
   const draftStore = draftFile(device.disk);
-  const [opened, storedDrafts] = await Promise.all([
-    openStore(device.disk, () => freshDiary(firstCurrency(device.locale().currency))),
-    draftStore.read(),
-  ]);
-  if (!opened.ok) return opened;
+  const assembled: Promise<Services> = draftStore.read().then((stored) => {
+    const files = createFileKeeper(device.disk, opening);
+    return { device, store: opening.store, files, drafts: createDrafts(stored, draftStore, files) };
+  });
 
-  const { store, recovery } = opened.value;
-  const files = createFileKeeper(device.disk, opened.value);
-  const drafts = createDrafts(storedDrafts, draftStore, files);
-  for (const draft of storedDrafts) {
-    if (!isUnfinished(store.diary(), draft)) await drafts.discard(draft.values.id);
+  const [services, whole] = await Promise.all([assembled, opening.whole]);
+  if (!whole.ok) return whole;
+  for (const draft of services.drafts.all()) {
+    if (!isUnfinished(services.store.diary(), draft)) await services.drafts.discard(draft.values.id);
   }
-  return success({ services: { device, store, files, drafts }, recovery });
+  return success({ services, recovery: whole.value.recovery });
 }

@@ -1,18 +1,35 @@
 import { create } from 'zustand';
+import type { Services } from '@/lib/actions/services';
 import { failureFrom } from '@/lib/basics/faults';
+import { dayOf, stampOf } from '@/lib/basics/time';
 import { device } from '@/lib/device';
-import type { OpenedStore } from '@/lib/ports/recordStore';
+import type { Condition } from '@/lib/ports/recordStore';
+import { habitsOf } from '@/lib/views/habits';
+import { reachesPastLastWeek } from '@/lib/views/recent';
 import { publish } from './live';
 import { openServices } from './openServices';
 
+/** `partlyRead`: the newest months are on screen, and older ones are still being read. */
 export type StartUp =
-  | { phase: 'idle' | 'opening' | 'openElsewhere' }
+  | { phase: 'idle' | 'opening' | 'openElsewhere' | 'partlyRead' }
   | { phase: 'failed'; reason: string }
-  | { phase: 'ready'; recovery?: OpenedStore['recovery'] };
+  | { phase: 'ready'; recovery?: Condition['recovery'] };
 
 export const useStartUpState = create<StartUp>(() => ({ phase: 'idle' }));
 
 const enter = (state: StartUp): void => useStartUpState.setState(state, true);
+
+async function showPart(services: Services): Promise<void> {
+  const newest = services.store.diary();
+  const isShown = useStartUpState.getState().phase === 'partlyRead';
+  if (!isShown && reachesPastLastWeek(newest, dayOf(stampOf(device.now())))) {
+    publish(services);
+    enter({ phase: 'partlyRead' });
+  }
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  // Indexed as it comes, or the first templates would hold up the keypad.
+  habitsOf(newest);
+}
 
 /** Opens the diary once, however often it is called; after a failure it tries again. */
 export async function start(): Promise<void> {
@@ -22,7 +39,7 @@ export async function start(): Promise<void> {
 
   const opened = await device
     .claimDiary(() => enter({ phase: 'openElsewhere' }))
-    .then(() => openServices(device))
+    .then(() => openServices(device, showPart))
     .catch((fault: unknown) => failureFrom(fault, 'Spendroll could not read this device’s storage.'));
   if (!opened.ok) return enter({ phase: 'failed', reason: opened.reason });
 

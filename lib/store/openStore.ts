@@ -1,12 +1,13 @@
 import { done, failure, success, type Result } from '@/lib/basics/result';
+import { adoptBytes, diaryChunks } from '@/lib/diary/diaryBytes';
 import { DATABASE_FILE } from '@/lib/diary/files';
 import { LIMITS, MEGABYTE } from '@/lib/diary/limits';
 import type { Diary } from '@/lib/diary/shape';
 import type { Disk } from '@/lib/ports/disk';
-import type { OpenedStore } from '@/lib/ports/recordStore';
-import { adoptBytes, diaryChunks } from '@/lib/diary/diaryBytes';
+import type { Condition, OpeningStore } from '@/lib/ports/recordStore';
 import { createQueuedStore } from './queuedStore';
-import { recoverDiary } from './recoverDiary';
+import type { OnPart } from './readDiary';
+import { recoverDiary, type Recovered } from './recoverDiary';
 import { writeSwapped } from './swappedFile';
 
 async function writeDiary(disk: Disk, diary: Diary): Promise<Result> {
@@ -19,24 +20,34 @@ async function writeDiary(disk: Disk, diary: Diary): Promise<Result> {
   return done;
 }
 
-/** Opens the RecordStore over database.json. `fresh` makes the diary of a first launch. */
-export async function openStore(disk: Disk, fresh: () => Diary): Promise<Result<OpenedStore>> {
-  const recovered = await recoverDiary(disk);
-  if (!recovered.ok) return recovered;
-  const { diary, metDamage, hasSetAside } = recovered.value;
-  const store = createQueuedStore(diary ?? fresh(), (next) => writeDiary(disk, next));
+function conditionOf({ diary, metDamage, hasSetAside }: Recovered): Condition {
+  if (!diary && hasSetAside) return { hasSetAside, recovery: 'emptyDiary' };
+  return { hasSetAside, recovery: metDamage ? 'earlierCopy' : undefined };
+}
 
-  // Launch waits for neither of these, and the first save does their work if they fail.
-  if (diary) {
-    void store.replaceAll(async (current) => {
-      adoptBytes(current, await disk.readBytes(DATABASE_FILE));
-      return success(current);
-    });
-  } else if (!hasSetAside) {
-    // Fixes the default currency, which must not follow the phone abroad.
-    void store.change((current) => success({ ...current }));
+/** Opens the RecordStore over database.json. `fresh` is the diary of a first launch. */
+export function openStore(disk: Disk, fresh: Diary, onPart?: OnPart): OpeningStore {
+  let read = fresh;
+  const whole = recoverDiary(disk, async (newest) => {
+    read = newest;
+    await onPart?.(newest);
+  }).then((recovered) => (recovered.ok ? success(settleIn(recovered.value)) : recovered));
+  const store = createQueuedStore({ read: () => read, whole, write: (next) => writeDiary(disk, next) });
+
+  function settleIn(recovered: Recovered): Condition {
+    read = recovered.diary ?? fresh;
+    // Launch waits for neither of these, and the first save does their work if they fail.
+    if (recovered.diary) {
+      void store.replaceAll(async (current) => {
+        adoptBytes(current, await disk.readBytes(DATABASE_FILE));
+        return success(current);
+      });
+    } else if (!recovered.hasSetAside) {
+      // Fixes the default currency, which must not follow the phone abroad.
+      void store.change((current) => success({ ...current }));
+    }
+    return conditionOf(recovered);
   }
 
-  if (!diary && hasSetAside) return success({ store, hasSetAside, recovery: 'emptyDiary' });
-  return success({ store, hasSetAside, recovery: metDamage ? 'earlierCopy' : undefined });
+  return { store, whole };
 }

@@ -1,14 +1,14 @@
 import { failure, success, type Result } from '@/lib/basics/result';
 import { DATABASE_FILE } from '@/lib/diary/files';
-import { recogniseDiary } from '@/lib/diary/recognise';
 import type { Diary } from '@/lib/diary/shape';
 import type { Disk } from '@/lib/ports/disk';
+import { readDiary, type OnPart } from './readDiary';
 import { generationsOf, tempOf } from './swappedFile';
 
 const TEMP_FILE = tempOf(DATABASE_FILE);
 const SET_ASIDE_PREFIX = 'database.damaged-';
 
-type Recovered = { diary?: Diary; metDamage: boolean; hasSetAside: boolean };
+export type Recovered = { diary?: Diary; metDamage: boolean; hasSetAside: boolean };
 
 async function setAside(disk: Disk, path: string): Promise<void> {
   let number = 1;
@@ -25,13 +25,13 @@ function textOf(disk: Disk, path: string): Promise<string> {
  * Finds the first copy of the diary that reads whole and moves it into place. A file that cannot be
  * read at all throws, since it may be sound and must not be passed over.
  */
-export async function recoverDiary(disk: Disk): Promise<Result<Recovered>> {
+export async function recoverDiary(disk: Disk, onPart: OnPart): Promise<Result<Recovered>> {
   const names = await disk.list('');
   const damaged: string[] = [];
   let whole: { path: string; diary: Diary } | undefined;
 
   for (const path of generationsOf(DATABASE_FILE).filter((name) => names.includes(name))) {
-    const read = recogniseDiary(await textOf(disk, path));
+    const read = await readDiary(await textOf(disk, path), onPart);
     if (read.ok) {
       whole = { path, diary: read.value };
       break;

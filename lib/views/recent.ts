@@ -8,6 +8,11 @@ export function lastSevenDays(today: Day): Day[] {
   return Array.from({ length: 7 }, (_, ago) => shiftDay(today, -ago));
 }
 
+/** Whether the newest months of a diary hold all of its last seven days. */
+export function reachesPastLastWeek({ months }: Diary, today: Day): boolean {
+  return months.some((page) => page.month <= monthOf(lastSevenDays(today).at(-1)!));
+}
+
 /** The currencies used in the last seven days, the latest first. */
 export function recentCurrencies(diary: Diary, today: Day): string[] {
   const records = lastSevenDays(today).flatMap((day) => recordsOn(diary, day));

@@ -2,7 +2,7 @@ import { foldText } from '@/lib/basics/text';
 import type { Stamp } from '@/lib/basics/time';
 import { isScheduled, photoOf } from '@/lib/diary/records';
 import type { Diary, DiaryRecord, Template } from '@/lib/diary/shape';
-import { habitKey, habitsOf, oldestFirst, type Habit } from './habits';
+import { habitKey, habitsOf, latestFirst, type Habit } from './habits';
 
 const MIN_COUNT = 2;
 const MAX_TEMPLATES = 10;
@@ -11,13 +11,14 @@ const MAX_SUGGESTIONS = 5;
 type Standing = { habit: Habit; count: number; last: DiaryRecord };
 
 function standingOf(habit: Habit, now: Stamp): Standing | undefined {
-  const index = habit.members.findLastIndex((record) => !isScheduled(record, now));
+  const index = habit.members.findIndex((record) => !isScheduled(record, now));
   const last = habit.members[index];
-  return last && { habit, count: index + 1, last };
+  return last && { habit, count: habit.members.length - index, last };
 }
 
 function toTemplate(diary: Diary, { habit, count, last }: Standing): Template {
-  const pictured = habit.members.findLast((record, index) => index < count && record.photoId);
+  const scheduled = habit.members.length - count;
+  const pictured = habit.members.find((record, index) => index >= scheduled && record.photoId);
   return { key: habit.key, count, last, original: last, photo: pictured && photoOf(diary, pictured) };
 }
 
@@ -33,14 +34,14 @@ function topTemplates(
     const standing = habit.members.length >= needed && standingOf(habit, now);
     if (!standing || standing.count < needed) continue;
     top.push(standing);
-    top.sort((a, b) => b.count - a.count || oldestFirst(b.last, a.last)).splice(most);
+    top.sort((a, b) => b.count - a.count || latestFirst(a.last, b.last)).splice(most);
   }
   return top.map((standing) => toTemplate(diary, standing));
 }
 
 /** The most frequent purchases, by count and then by recency. */
 export function templatesOf(diary: Diary, now: Stamp): Template[] {
-  return topTemplates(diary, habitsOf(diary).values(), now, { minCount: MIN_COUNT, most: MAX_TEMPLATES });
+  return topTemplates(diary, habitsOf(diary).repeated, now, { minCount: MIN_COUNT, most: MAX_TEMPLATES });
 }
 
 /** Earlier purchases in whose name a word starts with `typed`, even those bought only once. */
@@ -48,7 +49,7 @@ export function suggestionsFor(diary: Diary, typed: string, now: Stamp): Templat
   const wanted = foldText(typed);
   if (wanted === '') return [];
   const laterWord = ` ${wanted}`;
-  const matches = [...habitsOf(diary).values()].filter(
+  const matches = [...habitsOf(diary).byKey.values()].filter(
     ({ foldedName }) => foldedName.startsWith(wanted) || foldedName.includes(laterWord),
   );
   return topTemplates(diary, matches, now, { minCount: 1, most: MAX_SUGGESTIONS });
@@ -57,7 +58,7 @@ export function suggestionsFor(diary: Diary, typed: string, now: Stamp): Templat
 /** "Same again" from any one record. */
 export function templateFrom(diary: Diary, record: DiaryRecord, now: Stamp): Template {
   const key = habitKey(record);
-  const habit = habitsOf(diary).get(key);
+  const habit = habitsOf(diary).byKey.get(key);
   const standing = habit && standingOf(habit, now);
   const usual = standing ? toTemplate(diary, standing) : { key, count: 1, last: record, photo: undefined };
   return { ...usual, original: record, photo: photoOf(diary, record) ?? usual.photo };

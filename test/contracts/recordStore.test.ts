@@ -11,7 +11,11 @@ describe.each([
   ['over database.json', openStore],
   ['in memory', openMemoryStore],
 ])('the RecordStore %s', (_, open) => {
-  const opened = async () => valueOf(await open(disk, () => freshDiary('KRW'))).store;
+  async function opened() {
+    const opening = open(disk, freshDiary('KRW'));
+    valueOf(await opening.whole);
+    return opening.store;
+  }
   const ids = (records) => records.map(({ id }) => id);
   let store;
   beforeEach(async () => {

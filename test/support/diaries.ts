@@ -44,6 +44,15 @@ export function diaryOf(records, parts = {}) {
   return replaceRecords({ ...freshDiary('KRW'), ...parts }, [], purchases);
 }
 
+/** A year with such long memos that its file is read in several parts. */
+export function longDiary(others = []) {
+  const dayIn = (month) => `2026-${String((month % 12) + 1).padStart(2, '0')}-15`;
+  const year = Array.from({ length: 1200 }, (_, index) =>
+    record({ at: dayIn(index), memo: 'm'.repeat(2000) }),
+  );
+  return diaryOf([...year, ...others]);
+}
+
 /** The value of a result that is expected to be a success. */
 export function valueOf(result) {
   if (!result.ok) throw new Error(`Expected a success, got: ${JSON.stringify(result.reason)}`);
