@@ -57,7 +57,13 @@ export class App {
 
   async save() {
     await this.tap('Save');
+    await this.entryClosed();
+  }
+
+  /** The address follows the screen a moment later, and a reload before that would open the entry again. */
+  async entryClosed() {
     await expect(this.button('Save')).toBeHidden();
+    await expect(this.page).not.toHaveURL(/\/(entry|record)/);
   }
 
   async addRecord({ amount, tags = ['café'], name, photo }) {
