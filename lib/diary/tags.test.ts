@@ -1,6 +1,6 @@
 import { valueOf } from '@/test/support/diaries';
 import { freshDiary } from './settings';
-import { addTag, tagsIn, withTagFields } from './tags';
+import { addTag, moveTag, renameTag, tagsIn, withTagFields } from './tags';
 
 const diary = withTagFields(freshDiary('KRW'), 'taxi', { hidden: true });
 const add = (name, group = 'purpose') => addTag(diary, { id: 'new', group, name });
@@ -37,4 +37,21 @@ test.each([
   ['a;b', 'A tag name cannot hold “;”, which separates tags in exports'],
 ])('“%s” is refused: %s', (name, reason) => {
   expect(add(name)).toEqual({ ok: false, reason });
+  expect(renameTag(diary, { id: 'meal', group: 'purpose', name })).toEqual({ ok: false, reason });
+});
+
+test('a default tag keeps its id under a new name, which may be a respelling of its own', () => {
+  const { tags } = valueOf(renameTag(diary, { id: 'cafe', group: 'purpose', name: ' Café ' }));
+  expect(tags[1]).toEqual({ ...diary.tags[1], id: 'cafe', name: 'Café', isDefault: true });
+});
+
+test('a tag moves within its group, and stays at either end', () => {
+  const move = (id, step) => moveTag(diary, { id, group: 'means' }, step);
+  expect(namesIn(move('cash', -1).tags, 'means')).toBe(
+    'credit card, debit card, cash, easy-pay, automatic transfer',
+  );
+  expect(move('easypay', 1)).toEqual(move('cash', -1));
+  expect(tagsIn(move('cash', -1).tags, 'context')).toEqual(tagsIn(diary.tags, 'context'));
+  for (const unmoved of [move('credit', -1), move('transfer', 1), move('gone', 1)])
+    expect(unmoved).toBe(diary);
 });

@@ -53,3 +53,18 @@ export function withTagFields(
 ): Diary {
   return { ...diary, tags: diary.tags.map((tag) => (tag.id === id ? { ...tag, ...fields } : tag)) };
 }
+
+export function renameTag(diary: Diary, tag: NamedTag): Result<Diary> {
+  const name = checkTagName(diary.tags, tag);
+  return name.ok ? success(withTagFields(diary, tag.id, { name: name.value })) : name;
+}
+
+/** Moves a tag one place up (-1) or down (1) in its group. At either end it stays. */
+export function moveTag(diary: Diary, { id, group }: Pick<Tag, 'id' | 'group'>, step: -1 | 1): Diary {
+  const ids = tagsIn(diary.tags, group).map((tag) => tag.id);
+  const from = ids.indexOf(id);
+  if (from < 0 || !ids[from + step]) return diary;
+  ids.splice(from + step, 0, ...ids.splice(from, 1));
+  const tags = diary.tags.map((tag) => (tag.group === group ? { ...tag, order: ids.indexOf(tag.id) } : tag));
+  return { ...diary, tags };
+}
