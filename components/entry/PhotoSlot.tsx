@@ -6,6 +6,7 @@ import { Tap } from '@/components/kit/Tap';
 import { EnlargedPhoto } from '@/components/photo/EnlargedPhoto';
 import { PhotoView } from '@/components/photo/PhotoView';
 import { Picture } from '@/components/photo/Picture';
+import { StickerEditor } from '@/components/stickers/StickerEditor';
 import { themedStyles, useColors } from '@/hooks/useColors';
 import type { Photo, PhotoSource } from '@/lib/diary/shape';
 import { GUTTER, RADIUS } from '@/lib/look/metrics';
@@ -18,14 +19,16 @@ type Props = {
   isCameraDenied: boolean;
   onChoose(source: PhotoSource): void;
   onRemove(): void;
+  onPlace(placements: Photo['placements']): void;
 };
 
 /** The top of the entry's card. It takes whatever height the rest of the screen leaves. */
 export const PhotoSlot = memo(function PhotoSlot(props: Props): ReactNode {
-  const { photo, previewUri, error, isCameraDenied, onChoose, onRemove } = props;
+  const { photo, previewUri, error, isCameraDenied, onChoose, onRemove, onPlace } = props;
   const styles = useStyles();
   const colors = useColors();
-  const [isEnlarged, setEnlarged] = useState(false);
+  const [overlay, setOverlay] = useState<'enlarged' | 'stickers'>();
+  const close = (): void => setOverlay(undefined);
   const isFilled = !!photo || !!previewUri;
   return (
     <View style={styles.slot}>
@@ -36,7 +39,11 @@ export const PhotoSlot = memo(function PhotoSlot(props: Props): ReactNode {
           <ActivityIndicator aria-label="Adding the photo" color={colors.onPhoto} style={styles.progress} />
         )}
         {photo && !previewUri && (
-          <Tap aria-label="Enlarge photo" onPress={() => setEnlarged(true)} style={StyleSheet.absoluteFill}>
+          <Tap
+            aria-label="Enlarge photo"
+            onPress={() => setOverlay('enlarged')}
+            style={StyleSheet.absoluteFill}
+          >
             <PhotoView photo={photo} quality="full" style={StyleSheet.absoluteFill} />
           </Tap>
         )}
@@ -50,12 +57,21 @@ export const PhotoSlot = memo(function PhotoSlot(props: Props): ReactNode {
               disabled={isCameraDenied}
               onPress={() => onChoose('camera')}
             />
+            <RoundButton
+              look="overPhoto"
+              size={40}
+              icon="sticker-emoji"
+              label="Stickers"
+              disabled={!!previewUri}
+              onPress={() => setOverlay('stickers')}
+            />
             <RoundButton look="overPhoto" size={40} icon="close" label="Remove photo" onPress={onRemove} />
           </View>
         )}
       </View>
       <FieldError message={error} style={styles.error} />
-      {photo && isEnlarged && <EnlargedPhoto photo={photo} onClose={() => setEnlarged(false)} />}
+      {photo && overlay === 'enlarged' && <EnlargedPhoto photo={photo} onClose={close} />}
+      {photo && overlay === 'stickers' && <StickerEditor photo={photo} onChange={onPlace} onClose={close} />}
     </View>
   );
 });

@@ -58,6 +58,7 @@ export function RecordEntry({ start }: { start: EntryStart }): ReactNode {
           isCameraDenied={photo.isCameraDenied}
           onChoose={photo.choose}
           onRemove={photo.remove}
+          onPlace={photo.place}
         />
         <View>
           <AmountBox

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { COLUMN_WIDTH, GAP, GUTTER, RADIUS } from '@/lib/look/metrics';
 import { Copy } from './Copy';
@@ -13,6 +13,8 @@ type Props = {
   answers: readonly { label: string; onPress(): void }[];
   onCancel(): void;
   cancelLabel?: string;
+  /** For the last child of an Overlay that an answer closes. iOS cannot dismiss two modals at once. */
+  closesOverlay?: boolean;
   children?: ReactNode;
 };
 
@@ -23,29 +25,34 @@ export function Question({
   answers,
   onCancel,
   cancelLabel = 'Cancel',
+  closesOverlay,
   children,
 }: Props): ReactNode {
+  const dialog = (
+    <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+      <Dialog.Content style={styles.content}>
+        <Copy variant="title" role="heading">
+          {title}
+        </Copy>
+        {text && <Copy tone="muted">{text}</Copy>}
+        {children}
+      </Dialog.Content>
+      <Dialog.Actions style={styles.answers}>
+        <PillButton mode="text" label={cancelLabel} onPress={onCancel} />
+        {answers.map((answer, index) => (
+          <PillButton
+            key={answer.label}
+            mode={index === answers.length - 1 ? 'contained' : 'text'}
+            {...answer}
+          />
+        ))}
+      </Dialog.Actions>
+    </Dialog>
+  );
+  if (closesOverlay && Platform.OS === 'ios') return dialog;
   return (
     <Overlay label={title} onClose={onCancel}>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <Dialog.Content style={styles.content}>
-          <Copy variant="title" role="heading">
-            {title}
-          </Copy>
-          {text && <Copy tone="muted">{text}</Copy>}
-          {children}
-        </Dialog.Content>
-        <Dialog.Actions style={styles.answers}>
-          <PillButton mode="text" label={cancelLabel} onPress={onCancel} />
-          {answers.map((answer, index) => (
-            <PillButton
-              key={answer.label}
-              mode={index === answers.length - 1 ? 'contained' : 'text'}
-              {...answer}
-            />
-          ))}
-        </Dialog.Actions>
-      </Dialog>
+      {dialog}
     </Overlay>
   );
 }

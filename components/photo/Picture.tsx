@@ -8,7 +8,8 @@ type Props = { uri: string; fit?: 'cover' | 'contain'; onError?(): void };
 export function Picture({ uri, fit = 'cover', onError }: Props): ReactNode {
   return (
     <Image
-      alt=""
+      // In a browser only this prop, and not `alt`, becomes the image's alt text.
+      accessibilityLabel=""
       source={{ uri }}
       recyclingKey={uri}
       contentFit={fit}

@@ -3,6 +3,7 @@ import { importPhoto, type PhotoImport } from '@/lib/actions/importPhoto';
 import { done, type Result } from '@/lib/basics/result';
 import { withPhoto } from '@/lib/diary/entry/dating';
 import { pathsOf } from '@/lib/diary/files';
+import type { Placements } from '@/lib/diary/placements';
 import type { PhotoSource } from '@/lib/diary/shape';
 import type { PickedImage } from '@/lib/ports/pictures';
 import { useHandOff } from '@/lib/state/handOff';
@@ -18,6 +19,8 @@ export type EntryPhoto = {
   isCameraDenied: boolean;
   choose(source: PhotoSource): void;
   remove(): void;
+  /** Sets the photo's stickers. */
+  place(placements: Placements | undefined): void;
   /** Waits for the photo that is being copied in, if there is one. */
   settled(): Promise<Result<unknown>>;
 };
@@ -76,6 +79,9 @@ export function useEntryPhoto({ values, update, latest }: EntryForm): EntryPhoto
       setProgress({});
       update((entry, now) => withPhoto(entry, undefined, now));
     }),
+    place: useStableCallback((placements) =>
+      update((entry) => ({ ...entry, photo: entry.photo && { ...entry.photo, placements } })),
+    ),
     settled: async () => wanted.current?.photo ?? done,
   };
 }

@@ -1,0 +1,1 @@
+export { StickerPacks as default } from '@/components/stickers/StickerPacks';
