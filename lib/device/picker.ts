@@ -8,6 +8,7 @@ import { clearLeftovers, describeAsset, discard } from './pickerFiles';
 const OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], exif: true };
 
 let isOpen = false;
+let wasRefused = false;
 
 async function pick(
   launch: () => Promise<ImagePicker.ImagePickerResult | undefined>,
@@ -28,10 +29,15 @@ async function pick(
 }
 
 export const picker: Picker = {
-  isCameraDenied: async () => (await ImagePicker.getCameraPermissionsAsync()).status === 'denied',
+  async isCameraDenied() {
+    // Android also says "denied" once an "Only this time" has lapsed, when it will simply ask again.
+    const { status, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
+    return status === 'denied' && (wasRefused || !canAskAgain);
+  },
   takePhoto: () =>
     pick(async () => {
       const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+      wasRefused = !granted;
       return granted ? ImagePicker.launchCameraAsync(OPTIONS) : undefined;
     }, 'The camera gave no photo. Try again, or choose one from the library.'),
   chooseImages: (options) =>

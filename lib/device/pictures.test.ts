@@ -15,6 +15,14 @@ describe('the picker', () => {
     expect(await picker.isCameraDenied()).toBe(true);
   });
 
+  test('asks again after a permission for one time only has lapsed', async () => {
+    await picker.takePhoto();
+    phone.camera.status = 'lapsed';
+    expect(await picker.isCameraDenied()).toBe(false);
+    phone.picks.push({});
+    expect(valueOf(await picker.takePhoto())).toHaveLength(1);
+  });
+
   test('says so when there is no camera app', async () => {
     phone.camera.exists = false;
     expect((await picker.takePhoto()).reason).toMatch(/camera gave no photo/);

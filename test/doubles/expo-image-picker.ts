@@ -42,11 +42,12 @@ async function launch(options) {
 
 export async function getCameraPermissionsAsync() {
   const { status } = phone.camera;
+  if (status === 'lapsed') return { status: 'denied', granted: false, canAskAgain: true };
   return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
 }
 
 export async function requestCameraPermissionsAsync() {
-  if (phone.camera.status === 'undetermined') phone.camera.status = phone.camera.answer;
+  if (['undetermined', 'lapsed'].includes(phone.camera.status)) phone.camera.status = phone.camera.answer;
   return getCameraPermissionsAsync();
 }
 
