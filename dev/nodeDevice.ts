@@ -39,6 +39,17 @@ export function nodeDisk(root: string): Disk {
     },
     readText: async (path) => fs.readFileSync(at(path), 'utf8'),
     readBytes: async (path) => fs.readFileSync(at(path)),
+    async openReader(path) {
+      const file = fs.openSync(at(path), 'r');
+      return {
+        size: fs.fstatSync(file).size,
+        async read(offset, length) {
+          const bytes = Buffer.allocUnsafeSlow(length);
+          return new Uint8Array(bytes.buffer, 0, fs.readSync(file, bytes, 0, length, offset));
+        },
+        close: () => fs.closeSync(file),
+      };
+    },
     async write(path, chunks) {
       const writer = await openWriter(path);
       try {

@@ -4,7 +4,14 @@ import type { Disk } from '@/lib/ports/disk';
 import { freeBytes, withRoomFor } from './space';
 
 // A File follows its own move, so each operation makes a new one.
-const fileAt = (path: string): File => new File(Paths.document, path);
+export const fileAt = (path: string): File => new File(Paths.document, path);
+
+/** Somewhere to move or copy a file to, neither of which makes folders. */
+export function targetAt(path: string): File {
+  const folder = fileAt(path).parentDirectory;
+  if (!folder.exists) folder.create({ intermediates: true });
+  return fileAt(path);
+}
 
 export function deleteIfThere(entry: File | Directory): void {
   if (entry.exists) entry.delete();
@@ -33,6 +40,17 @@ export const disk: Disk = {
   },
   readText: async (path) => fileAt(path).text(),
   readBytes: async (path) => fileAt(path).bytes(),
+  async openReader(path) {
+    const handle = fileAt(path).open(FileMode.ReadOnly);
+    return {
+      size: fileAt(path).size,
+      async read(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+      close: () => handle.close(),
+    };
+  },
   write(path, chunks) {
     const size = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
     return withRoomFor(size, () => {
@@ -59,13 +77,7 @@ export const disk: Disk = {
       },
     };
   },
-  move: (from, to) =>
-    withRoomFor(0, async () => {
-      const target = fileAt(to);
-      const folder = target.parentDirectory;
-      if (!folder.exists) folder.create({ intermediates: true });
-      await fileAt(from).move(target, { overwrite: true });
-    }),
+  move: (from, to) => withRoomFor(0, () => fileAt(from).move(targetAt(to), { overwrite: true })),
   async remove(path) {
     deleteIfThere(fileAt(path));
     deleteIfThere(new Directory(Paths.document, path));

@@ -1,5 +1,6 @@
 import { NoSpaceError } from '@/lib/basics/faults';
 import type { ByteWriter, Disk } from '@/lib/ports/disk';
+import { blobReader } from './blobReader';
 
 // The origin private file system can move files; TypeScript's DOM types do not say so yet.
 type MovableHandle = FileSystemFileHandle & {
@@ -81,6 +82,7 @@ export const disk: Disk = {
   list: (path) => list(path).catch(ifMissing([])),
   readText: async (path) => (await fileAt(path)).text(),
   readBytes: async (path) => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
+  openReader: async (path) => blobReader(await fileAt(path)),
   write: (path, chunks) => write(path, chunks).catch(rethrowQuota),
   openWriter,
   move: (from, to) => move(from, to).catch(rethrowQuota),

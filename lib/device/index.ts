@@ -6,6 +6,7 @@ import { cameraRoll } from './cameraRoll';
 import { claimDiary } from './claimDiary';
 import { disk } from './disk';
 import { encodeImage } from './encodeImage';
+import { fileExchange } from './fileExchange';
 import { firstWeekday } from './firstWeekday';
 import { locale } from './locale';
 import { picker } from './picker';
@@ -24,6 +25,9 @@ export const device: Device = {
   },
   get encodeImage() {
     return encodeImage;
+  },
+  get fileExchange() {
+    return fileExchange;
   },
   now: () => new Date(),
   makeId: () => randomUUID(),

@@ -1,5 +1,6 @@
 import type { Separators } from '@/lib/basics/money';
 import type { Disk } from './disk';
+import type { FileExchange } from './fileExchange';
 import type { CameraRoll, ImageEncoder, Picker } from './pictures';
 
 export type Locale = Separators & { currency: string | null };
@@ -7,6 +8,7 @@ export type Locale = Separators & { currency: string | null };
 /** All that the app asks of the phone or the browser. */
 export type Device = {
   disk: Disk;
+  fileExchange: FileExchange;
   picker: Picker;
   cameraRoll: CameraRoll;
   encodeImage: ImageEncoder;

@@ -4,6 +4,13 @@ export type ByteWriter = {
   close(): Promise<void>;
 };
 
+export type ByteReader = {
+  size: number;
+  /** Gives fewer bytes than asked for only at the end of the file. */
+  read(offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
+  close(): void;
+};
+
 /** What an image view can show, until it is released. */
 export type FileAddress = { uri: string; release(): void };
 
@@ -18,6 +25,8 @@ export type Disk = {
   list(folder: string): Promise<string[]>;
   readText(path: string): Promise<string>;
   readBytes(path: string): Promise<Uint8Array>;
+  /** As `readBytes`, for a file too large to hold in memory. */
+  openReader(path: string): Promise<ByteReader>;
   /** Creates or replaces a file, and checks its size. Not atomic: never aim it at the only copy. */
   write(path: string, chunks: readonly Uint8Array[]): Promise<void>;
   /** As `write`, for a file too large to hold in memory. */

@@ -36,6 +36,17 @@ export const DISK_CASES = [
     },
   },
   {
+    name: 'reads parts of a file in any order, and stops at its end',
+    expected: [6, 'ef', 'bcd'],
+    async run(disk) {
+      await disk.write('file', [bytes('abcdef')]);
+      const reader = await disk.openReader('file');
+      const parts = [await reader.read(4, 10), await reader.read(1, 3)];
+      reader.close();
+      return [reader.size, ...parts.map((part) => String.fromCharCode(...part))];
+    },
+  },
+  {
     name: 'moves a file over another, and into a new folder',
     expected: ['new', null, null],
     async run(disk) {

@@ -29,6 +29,15 @@ function newPhone() {
     pickerLaunches: 0,
     liveImageObjects: 0,
 
+    /** The files that the user chooses next, as `{ name, content }`, in the manner of `picks`. */
+    documentPicks: [],
+    isChoosingDocument: false,
+    /** What reached the share sheet, as `{ uri, mimeType }`. */
+    shares: [],
+    /** A promise here keeps the share sheet open. */
+    shareSheet: undefined,
+    isSharing: false,
+
     library: { access: 'undetermined', answer: 'all', assets: [], listeners: new Set<() => void>() },
   };
 }
