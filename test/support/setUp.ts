@@ -2,6 +2,9 @@ import * as fc from 'fast-check';
 import { resetPhone } from '@/test/doubles/phone';
 import { NOW, setTimeZone } from './clock';
 
+// Its main file is an ES module, which Jest cannot load.
+jest.mock('unzipit', () => jest.requireActual('unzipit/dist/unzipit.js'));
+
 fc.configureGlobal({ seed: 20270107, numRuns: 100 });
 
 beforeEach(() => {

@@ -1,0 +1,2 @@
+/** A browser has a DecompressionStream of its own. */
+export function provideInflation(): void {}
