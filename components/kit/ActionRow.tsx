@@ -11,13 +11,19 @@ type Props = {
   detail?: string;
   /** For a row that acts in place, and so has no arrow. */
   staysHere?: boolean;
+  disabled?: boolean;
   onPress(): void;
 };
 
 /** A tappable row, for a Panel. */
-export function ActionRow({ icon, label, detail, staysHere, onPress }: Props): ReactNode {
+export function ActionRow({ icon, label, detail, staysHere, disabled, onPress }: Props): ReactNode {
   return (
-    <Tap aria-label={detail ? `${label}, ${detail}` : label} onPress={() => onPress()} style={styles.row}>
+    <Tap
+      aria-label={detail ? `${label}, ${detail}` : label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       <Glyph name={icon} tone="muted" />
       <View style={styles.words}>
         <Copy variant="strong">{label}</Copy>

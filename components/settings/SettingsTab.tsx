@@ -4,6 +4,7 @@ import { ActionRow } from '@/components/kit/ActionRow';
 import { Panel } from '@/components/kit/Panel';
 import { ScrollScreen } from '@/components/kit/ScrollScreen';
 import { DefaultCurrencyRow } from './DefaultCurrencyRow';
+import { FilePanels } from './FilePanels';
 
 export function SettingsTab(): ReactNode {
   return (
@@ -18,6 +19,10 @@ export function SettingsTab(): ReactNode {
           label="Spare money"
           onPress={() => router.navigate('/spare-money')}
         />
+      </Panel>
+      <FilePanels />
+      <Panel>
+        <ActionRow icon="information-outline" label="About" onPress={() => router.navigate('/about')} />
       </Panel>
     </ScrollScreen>
   );

@@ -1,0 +1,28 @@
+/** The libraries that the app is built on, by licence. */
+export const LICENCES: Record<string, readonly string[]> = {
+  MIT: [
+    'React',
+    'React Native',
+    'Expo and its modules',
+    '@react-native-community/datetimepicker',
+    'currency-codes',
+    'date-fns',
+    'fflate',
+    'papaparse',
+    'react-native-gesture-handler',
+    'react-native-keyboard-controller',
+    'react-native-paper',
+    'react-native-reanimated',
+    'react-native-safe-area-context',
+    'react-native-screens',
+    'react-native-svg',
+    'react-native-web',
+    'react-native-worklets',
+    'unzipit',
+    'valibot',
+    'zustand',
+  ],
+  'Apache-2.0': ['crc-32', 'formik', 'Material Design Icons'],
+  'BSD-2-Clause': ['currency-symbol-map'],
+  'MPL-2.0': ['exifreader'],
+};
