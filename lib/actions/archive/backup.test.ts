@@ -1,6 +1,9 @@
 import * as fc from 'fast-check';
 import { success } from '@/lib/basics/result';
+import { shiftDay } from '@/lib/basics/time';
+import { device } from '@/lib/device';
 import { allRecords, removeRecord } from '@/lib/diary/records';
+import { openServices } from '@/lib/state/openServices';
 import { documentFiles, phone, resetPhone } from '@/test/doubles/phone';
 import { anyDiary } from '@/test/support/anyDiary';
 import {
@@ -14,7 +17,7 @@ import {
   wholeOnPhone,
 } from '@/test/support/backups';
 import { diaryOf, record, valueOf } from '@/test/support/diaries';
-import { breakDiskAt, settle, startServices, takePhoto } from '@/test/support/services';
+import { breakDiskAt, installDiary, settle, startServices, takePhoto } from '@/test/support/services';
 import { jsonIn, readIndependently, sha256 } from '@/test/support/zips';
 import { changeDiary } from '../changes';
 import { createBackup } from '.';
@@ -48,7 +51,7 @@ test('an independent zip reader finds the files of the manifest, with the CRCs n
   const photo = valueOf((await takePhoto(services)).result);
   await services.store.save({ record: record(), photo });
 
-  const { path, name, manifest } = valueOf(await createBackup(services));
+  const { path, manifest } = valueOf(await createBackup(services));
   const { 'manifest.json': manifestHash, ...read } = readIndependently(documentBytes(path));
   const paths = ['database.json', photo.filePath, photo.thumbnail.filePath, ...contents.files.keys()];
   const hashes = Object.fromEntries(paths.map((file) => [file, sha256(documentBytes(file))]));
@@ -60,7 +63,7 @@ test('an independent zip reader finds the files of the manifest, with the CRCs n
     counts: { records: 5, photos: 3, stickers: 1 },
     lost: [],
   });
-  expect(name).toBe('spendroll-backup-2027-01-07-0810.zip');
+  expect(path).toBe('tmp/zip/spendroll-backup-2027-01-07-0810.zip');
 });
 
 test('a record deleted during a backup is in it with its photo, which leaves the phone afterwards', async () => {
@@ -78,6 +81,18 @@ test('a record deleted during a backup is in it with its photo, which leaves the
   await settle();
   expect(documentFiles('photos')).toEqual([]);
   expect(await restoredElsewhere(documentBytes(path))).toEqual(wholeOf(contents));
+});
+
+test('a backup begun while a long diary is still being read holds all of it', async () => {
+  installDiary(
+    diaryOf(Array.from({ length: 9000 }, (_, ago) => record({ at: shiftDay('2027-01-06', -ago) }))),
+  );
+  let made;
+  await openServices(device, (services) => {
+    made ??= createBackup(services);
+    return settle();
+  });
+  expect(valueOf(await made).manifest.counts.records).toBe(9000);
 });
 
 test('images that are already missing or damaged are listed, and the backup still restores', async () => {

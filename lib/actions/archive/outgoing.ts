@@ -13,7 +13,7 @@ import { attempt, clearAway } from './attempt';
 export type OutgoingKind = ExportFormat | 'zip';
 
 /** A file that is ready to be handed over. It stays until the next of its kind, or the next launch. */
-export type OutgoingFile = { path: string; name: string; mimeType: string };
+export type OutgoingFile = { path: string; mimeType: string };
 export type CreatedBackup = OutgoingFile & { size: number; manifest: Manifest };
 
 const MIME_TYPES: Record<OutgoingKind, string> = {
@@ -30,14 +30,18 @@ function createFile<Made>(
   const now = stampOf(device.now());
   const folder = `${TEMP_FOLDER}/${kind}`;
   const name = `spendroll-${kind === 'zip' ? 'backup' : 'export'}-${dayOf(now)}-${timeOf(now).replace(':', '')}.${kind}`;
-  return files.whileKept(async () => {
-    const made = await attempt('The file could not be written. Try again.', async () => {
+
+  async function makeOrLeaveNothing(): Promise<Made> {
+    try {
       await device.disk.remove(folder);
-      return make({ path: `${folder}/${name}`, name, mimeType: MIME_TYPES[kind] });
-    });
-    if (!made.ok) await clearAway(device.disk, folder);
-    return made;
-  });
+      return await make({ path: `${folder}/${name}`, mimeType: MIME_TYPES[kind] });
+    } catch (fault) {
+      await clearAway(device.disk, folder);
+      throw fault;
+    }
+  }
+  // The keeper also waits until a long diary has been read to its end.
+  return attempt('The file could not be written. Try again.', () => files.whileKept(makeOrLeaveNothing));
 }
 
 async function writeWith(
