@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ClockRow } from '@/components/kit/ClockRow';
 import { Copy } from '@/components/kit/Copy';
+import { FieldError } from '@/components/kit/FieldError';
 import { Panel } from '@/components/kit/Panel';
 import { PillButton } from '@/components/kit/PillButton';
 import { Sheet } from '@/components/kit/Sheet';
 import { dayOf, movedTo, timeOf, type Stamp } from '@/lib/basics/time';
 
 type Props = {
+  title: string;
+  error: string | undefined;
   occurredAt: Stamp;
   isScheduled: boolean;
   onChange(occurredAt: Stamp): void;
@@ -15,11 +18,19 @@ type Props = {
   onClose(): void;
 };
 
-export function DateSheet({ occurredAt, isScheduled, onChange, onUseNow, onClose }: Props): ReactNode {
+export function DateSheet({
+  title,
+  error,
+  occurredAt,
+  isScheduled,
+  onChange,
+  onUseNow,
+  onClose,
+}: Props): ReactNode {
   const day = dayOf(occurredAt);
   const time = timeOf(occurredAt);
   return (
-    <Sheet title="When was it?" onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <Panel>
         <ClockRow
           mode="date"
@@ -34,7 +45,8 @@ export function DateSheet({ occurredAt, isScheduled, onChange, onUseNow, onClose
           onChange={(other) => onChange(movedTo(occurredAt, day, other))}
         />
       </Panel>
-      {isScheduled && (
+      <FieldError message={error} />
+      {isScheduled && !error && (
         <Copy variant="small" tone="muted">
           That is still to come, so the record will be marked as scheduled.
         </Copy>

@@ -8,10 +8,11 @@ import { RatingChoice } from '@/components/record/RatingChoice';
 import type { UpdateEntry } from '@/hooks/entry/useEntryForm';
 import type { TextFieldName } from '@/hooks/entry/useKeypad';
 import { themedStyles } from '@/hooks/useColors';
-import type { EntryErrors } from '@/lib/diary/entry/check';
-import type { EntryValues } from '@/lib/diary/entry/values';
+import type { EntryErrors, EntryValues } from '@/lib/diary/entry/values';
 import { GUTTER } from '@/lib/look/metrics';
+import { moreErrors } from '@/lib/views/moreOptions';
 import { DetailButton } from './DetailButton';
+import { MoreSheet } from './MoreSheet';
 
 type Props = {
   values: EntryValues;
@@ -25,10 +26,18 @@ type Props = {
 export function Details({ values, errors, update, onTyping, onDone }: Props): ReactNode {
   const styles = useStyles();
   const [isMemoOpened, setMemoOpened] = useState(false);
+  const [isMoreOpen, setMoreOpen] = useState(false);
   const hasMemo = isMemoOpened || values.memo !== '';
+  const rowErrors = [errors.name ?? [], isMoreOpen ? [] : moreErrors(errors)].flat();
+
+  function openMore(): void {
+    onDone();
+    setMoreOpen(true);
+  }
+
   return (
     <View style={styles.details}>
-      <Panel style={!!errors.name && styles.refused}>
+      <Panel style={rowErrors.length > 0 && styles.refused}>
         <View style={styles.row}>
           <BareInput
             aria-label="Name"
@@ -45,9 +54,12 @@ export function Details({ values, errors, update, onTyping, onDone }: Props): Re
           {!hasMemo && (
             <DetailButton icon="note-text-outline" label="Memo" onPress={() => setMemoOpened(true)} />
           )}
+          <DetailButton icon="tune-variant" label="More" onPress={openMore} />
         </View>
       </Panel>
-      <FieldError message={errors.name} />
+      {rowErrors.map((error) => (
+        <FieldError key={error} message={error} />
+      ))}
       {hasMemo && (
         <Panel>
           <TextField
@@ -71,6 +83,9 @@ export function Details({ values, errors, update, onTyping, onDone }: Props): Re
           rating={values.rating}
           onChange={(rating) => update((entry) => ({ ...entry, rating }))}
         />
+      )}
+      {isMoreOpen && (
+        <MoreSheet values={values} errors={errors} update={update} onClose={() => setMoreOpen(false)} />
       )}
     </View>
   );

@@ -6,22 +6,22 @@ import type { Change } from '@/lib/diary/change';
 import { GUTTER } from '@/lib/look/metrics';
 import { DeleteQuestion } from './DeleteQuestion';
 
-type Props = { id: string; onRemove(removal: Change): void };
+type Props = { id: string; payments: number; isInstance: boolean; onRemove(removal: Change): void };
 
 /** What can be done with a record besides changing it. */
-export const EditActions = memo(function EditActions({ id, onRemove }: Props): ReactNode {
+export const EditActions = memo(function EditActions({ onRemove, ...record }: Props): ReactNode {
   const [isAsking, setAsking] = useState(false);
   return (
     <View style={styles.row}>
       <Chip
         icon="repeat"
         text="Same again"
-        onPress={() => router.replace({ pathname: '/entry', params: { like: id } })}
+        onPress={() => router.replace({ pathname: '/entry', params: { like: record.id } })}
       />
       <Chip icon="trash-can-outline" text="Delete" onPress={() => setAsking(true)} />
       {isAsking && (
         <DeleteQuestion
-          id={id}
+          {...record}
           onCancel={() => setAsking(false)}
           onRemove={(removal) => {
             setAsking(false);

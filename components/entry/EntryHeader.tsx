@@ -1,6 +1,7 @@
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Copy } from '@/components/kit/Copy';
+import { FieldError } from '@/components/kit/FieldError';
 import { Glyph } from '@/components/kit/Glyph';
 import { Header } from '@/components/kit/Header';
 import { PillButton } from '@/components/kit/PillButton';
@@ -24,6 +25,9 @@ const DATE_NOTES: Partial<Record<EntryValues['datedBy'], string>> = {
 
 type Props = {
   isEdit: boolean;
+  /** The date is then that of the first payment. */
+  isPlan: boolean;
+  error: string | undefined;
   /** Absent while the entry follows the clock. */
   occurredAt: Stamp | undefined;
   datedBy: EntryValues['datedBy'];
@@ -32,6 +36,8 @@ type Props = {
 
 export const EntryHeader = memo(function EntryHeader({
   isEdit,
+  isPlan,
+  error,
   datedBy,
   update,
   ...props
@@ -39,12 +45,12 @@ export const EntryHeader = memo(function EntryHeader({
   const now = useNow();
   const [isChoosing, setChoosing] = useState(false);
   const occurredAt = props.occurredAt ?? now;
-  const label = stampLabel(occurredAt, dayOf(now));
+  const label = (isPlan ? 'From ' : '') + stampLabel(occurredAt, dayOf(now));
   const note = DATE_NOTES[datedBy];
   return (
     <View>
       <Header
-        title={isEdit ? 'Edit record' : 'New record'}
+        title={isPlan ? 'Edit plan' : isEdit ? 'Edit record' : 'New record'}
         leading={<RoundButton icon="close" label="Close" onPress={goBack} />}
         trailing={
           <Tap aria-label={`Date and time, ${label}`} onPress={() => setChoosing(true)} style={styles.date}>
@@ -68,8 +74,11 @@ export const EntryHeader = memo(function EntryHeader({
           <PillButton mode="text" label="Use now" onPress={() => update(datedNow)} />
         </View>
       )}
+      {!isChoosing && <FieldError message={error} style={styles.error} />}
       {isChoosing && (
         <DateSheet
+          title={isPlan ? 'First payment' : 'When was it?'}
+          error={error}
           occurredAt={occurredAt}
           isScheduled={datedBy !== 'now' && isScheduled({ occurredAt }, now)}
           onChange={(stamp) => update((values) => datedByUser(values, stamp))}
@@ -99,4 +108,5 @@ const styles = StyleSheet.create({
     paddingRight: 6,
   },
   noteText: { flex: 1 },
+  error: { paddingHorizontal: GUTTER, paddingBottom: 6 },
 });

@@ -2,12 +2,17 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { Question } from '@/components/kit/Question';
-import type { EntryForm } from '@/hooks/entry/useEntryForm';
+import type { ClosingWrite } from '@/hooks/useClosingWrite';
 
-type Props = { hasUnsavedEdit: boolean; isSaving: boolean; phase: EntryForm['phase'] };
+type Props = {
+  subject: 'record' | 'item';
+  hasUnsavedEdit: boolean;
+  isSaving: boolean;
+  phase: ClosingWrite['phase'];
+};
 
 /** Asks before a changed edit is left, by whatever way, and keeps the screen until a write is over. */
-export function LeaveGuard({ hasUnsavedEdit, isSaving, phase }: Props): ReactNode {
+export function LeaveGuard({ subject, hasUnsavedEdit, isSaving, phase }: Props): ReactNode {
   const navigation = useNavigation();
   const [departure, setDeparture] = useState<{ leave(): void }>();
 
@@ -26,7 +31,7 @@ export function LeaveGuard({ hasUnsavedEdit, isSaving, phase }: Props): ReactNod
   return (
     <Question
       title="Discard your changes?"
-      text="The record stays as it was."
+      text={`The ${subject} stays as it was.`}
       cancelLabel="Keep editing"
       answers={[{ label: 'Discard', onPress: discard }]}
       onCancel={close}

@@ -36,6 +36,8 @@ export function RecordEntry({ start }: { start: EntryStart }): ReactNode {
     <Screen hidesNotices>
       <EntryHeader
         isEdit={values.isEdit}
+        isPlan={!!values.plan}
+        error={errors.occurredAt}
         occurredAt={followsClock(values) ? undefined : values.occurredAt}
         datedBy={values.datedBy}
         update={update}
@@ -47,7 +49,12 @@ export function RecordEntry({ start }: { start: EntryStart }): ReactNode {
         contentContainerStyle={styles.middle}
       >
         {values.isEdit ? (
-          <EditActions id={values.id} onRemove={remove} />
+          <EditActions
+            id={values.id}
+            payments={values.plan?.payments.length ?? 1}
+            isInstance={!!values.isInstance}
+            onRemove={remove}
+          />
         ) : (
           <OfferStrip entryId={values.id} chosenKey={values.prefill?.key} update={update} />
         )}
@@ -63,7 +70,7 @@ export function RecordEntry({ start }: { start: EntryStart }): ReactNode {
         <View>
           <AmountBox
             values={values}
-            error={keypad.refusal ?? errors.amount}
+            error={keypad.refusal ?? errors.currency ?? errors.amount}
             update={update}
             onFocus={keypad.comeBack}
           />
@@ -95,7 +102,12 @@ export function RecordEntry({ start }: { start: EntryStart }): ReactNode {
           />
         )}
       </EntryFoot>
-      <LeaveGuard hasUnsavedEdit={hasUnsavedEdit} isSaving={form.isSaving} phase={form.phase} />
+      <LeaveGuard
+        subject="record"
+        hasUnsavedEdit={hasUnsavedEdit}
+        isSaving={form.isSaving}
+        phase={form.phase}
+      />
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FieldError } from '@/components/kit/FieldError';
 import { NewTagQuestion } from '@/components/tags/NewTagQuestion';
-import type { UpdateEntry } from '@/hooks/entry/useEntryForm';
 import { themedStyles } from '@/hooks/useColors';
 import { useTags } from '@/hooks/useDiary';
 import { TAG_GROUPS } from '@/lib/diary/defaultTags';
@@ -12,7 +11,12 @@ import { tagsIn } from '@/lib/diary/tags';
 import { GUTTER, RADIUS } from '@/lib/look/metrics';
 import { TagShelf } from './TagShelf';
 
-type Props = { chosenIds: readonly string[]; error: string | undefined; update: UpdateEntry };
+type Props = {
+  chosenIds: readonly string[];
+  error: string | undefined;
+  /** Edits any form that has tags. */
+  update(edit: <Values extends { tagIds: readonly string[] }>(values: Values) => Values): void;
+};
 
 export const TagGroups = memo(function TagGroups({ chosenIds, error, update }: Props): ReactNode {
   const styles = useStyles();

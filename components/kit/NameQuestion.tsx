@@ -8,6 +8,7 @@ type Props = {
   title: string;
   label: string;
   initialName?: string;
+  inputMode?: 'text' | 'numeric';
   /** The main button's label for what has been typed, and a line that explains it if need be. */
   answerFor(name: string): { label: string; text?: string };
   /** A failure is shown under the field; a success closes the dialog. */
@@ -20,6 +21,7 @@ export function NameQuestion({
   title,
   label,
   initialName = '',
+  inputMode,
   answerFor,
   onSubmit,
   onClose,
@@ -49,6 +51,7 @@ export function NameQuestion({
         <TextField
           autoFocus
           label={label}
+          inputMode={inputMode}
           value={name}
           onChangeText={setName}
           onSubmitEditing={() => void submit()}

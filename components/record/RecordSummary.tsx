@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Copy } from '@/components/kit/Copy';
 import { Tap } from '@/components/kit/Tap';
 import { Thumbnail } from '@/components/photo/Thumbnail';
-import { useTags } from '@/hooks/useDiary';
+import { useDiaryPart, useTags } from '@/hooks/useDiary';
 import type { DiaryRecord, Photo } from '@/lib/diary/shape';
 import { GAP, TIGHT_TEXT_SCALE } from '@/lib/look/metrics';
+import { recordMark } from '@/lib/views/recordMark';
 import { tagNames, titleOf, UNTAGGED } from '@/lib/views/titles';
 import { TagLine } from './TagLine';
 
@@ -36,7 +37,8 @@ export function RecordSummary({
   const tags = useTags();
   const names = tagNames(tags, record.tagIds);
   const chips = names.length > 0 ? names : [UNTAGGED];
-  const spoken = [titleOf(tags, record), figure, note, ...marks, ...(record.name ? chips : [])];
+  const allMarks = [useDiaryPart((diary) => recordMark(diary, record)) ?? [], marks].flat();
+  const spoken = [titleOf(tags, record), figure, note, ...allMarks, ...(record.name ? chips : [])];
   return (
     <Tap aria-label={labelPrefix + spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
       <Thumbnail photo={photo} tagIds={record.tagIds} size={56} />
@@ -44,7 +46,7 @@ export function RecordSummary({
         <Copy variant="strong" numberOfLines={1}>
           {record.name ?? chips[0]}
         </Copy>
-        <TagLine names={chips} marks={marks} />
+        <TagLine names={chips} marks={allMarks} />
       </View>
       <View style={styles.figures}>
         <Copy

@@ -3,6 +3,7 @@ import { PHOTO_FOLDER, STICKER_FOLDER } from '@/lib/diary/files';
 import { isScheduled, replaceRecords } from '@/lib/diary/records';
 import { freshDiary, withSettings } from '@/lib/diary/settings';
 import type { Diary, DiaryRecord, Photo, Purchase, Sticker, StoredFile } from '@/lib/diary/shape';
+import { withCommitments } from './commitments';
 import { seededDice, type Dice } from './dice';
 import { demoPictures, type Drawing } from './pictures';
 import type { Scene } from './scenes';
@@ -18,6 +19,8 @@ export type DemoOptions = {
   filesPerPicture?: number;
   /** The part of the records whose name is used only once. */
   oneOffs?: number;
+  /** Adds a plan, recurring items and balances. Their records come on top of `records`. */
+  commitments?: boolean;
 };
 
 export type Demo = { diary: Diary; files: Map<string, Uint8Array> };
@@ -104,5 +107,6 @@ export async function demoDiary(options: DemoOptions): Promise<Demo> {
     stickerPacks: [pack],
     stickers,
   };
-  return { diary: replaceRecords(empty, [], purchases), files };
+  const diary = replaceRecords(empty, [], purchases);
+  return { diary: options.commitments ? withCommitments(diary, now, dice) : diary, files };
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import type { Services } from '@/lib/actions/services';
-import { isDay, stampOf } from '@/lib/basics/time';
+import { dayOf, isDay, stampOf } from '@/lib/basics/time';
 import { resumedEntry } from '@/lib/diary/entry/draft';
 import { withPrefill } from '@/lib/diary/entry/prefill';
-import { blankEntry, entryForEdit, type EntryValues } from '@/lib/diary/entry/values';
+import { asBought, entryForEdit } from '@/lib/diary/entry/reopen';
+import { blankEntry, type EntryValues } from '@/lib/diary/entry/values';
 import { templateFrom } from '@/lib/views/templates';
 import type { EntryParams } from '../navigation';
 import { useServices } from '../useDiary';
@@ -15,16 +16,18 @@ function untouchedEntry(
   { device, store }: Services,
   params: EntryParams & { id?: string },
 ): EntryValues | undefined {
-  if (params.id) {
-    const purchase = store.get(params.id);
-    return purchase && entryForEdit(purchase);
-  }
   const diary = store.diary();
   const now = stampOf(device.now());
+  if (params.id) {
+    const record = store.get(params.id)?.record;
+    return record && entryForEdit(diary, record, dayOf(now));
+  }
   const day = params.day && isDay(params.day) ? params.day : undefined;
   const blank = blankEntry(device.makeId(), diary.settings.defaultCurrency, now, day);
   const original = params.like ? store.get(params.like)?.record : undefined;
-  return original ? withPrefill(blank, templateFrom(diary, original, now), device.makeId(), now) : blank;
+  if (!original) return blank;
+  const { whole, months } = asBought(diary, original);
+  return { ...withPrefill(blank, templateFrom(diary, whole, now), device.makeId(), now), months };
 }
 
 /** The form that a route opens with, or nothing when its record is gone. Worked out once. */

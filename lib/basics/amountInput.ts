@@ -27,6 +27,11 @@ export function prefilledAmount(money: Money): AmountInput {
   return { text: withoutZeroFraction(toMajor(money)), origin: 'prefill' };
 }
 
+/** A stored amount in its field, which stays blank for none or zero. */
+export function optionalAmount(amount: number | undefined, currency: string): AmountInput {
+  return amount ? prefilledAmount({ amount, currency }) : NO_AMOUNT;
+}
+
 export function typedAmount(text: string): AmountInput {
   return { text, origin: 'typed' };
 }

@@ -1,8 +1,10 @@
+import { byId } from '@/lib/basics/cached';
 import type { Revision } from './change';
 import { onlyIn, recordDifference } from './difference';
 import { findRecord, photoOf, replaceRecords } from './records';
+import { generatedThrough } from './recurring/items';
 import { withLivingStickers, withLivingTags } from './references';
-import type { Diary } from './shape';
+import type { Diary, DiaryRecord, Recurring } from './shape';
 
 function revertList<Item extends { id: string }>(
   current: readonly Item[],
@@ -14,8 +16,23 @@ function revertList<Item extends { id: string }>(
   return [...current.filter((item) => !leaving.has(item.id)), ...returning];
 }
 
-/** Takes back what a revision did to records and plans, and keeps whatever else has changed since. */
-export function revert(diary: Diary, { before, after }: Revision): Diary {
+/** The instances made since a revision by the recurring items that it began. */
+function madeSince(diary: Diary, { before, after }: Revision): DiaryRecord[] {
+  const begun = after.recurring.filter(({ id }) => !byId(before.recurring, id));
+  const { removed, added } = recordDifference(after.months, diary.months);
+  return added.filter(({ id, parentId }) => parentId && byId(begun, parentId) && !byId(removed, id));
+}
+
+/** An item that comes back must not make again what it has made since. */
+function keepingPace(diary: Diary, after: Diary, item: Recurring): Recurring {
+  const reached = byId(diary.recurring, item.id)?.lastGenerated;
+  const hasMovedOn = reached && reached !== byId(after.recurring, item.id)?.lastGenerated;
+  return hasMovedOn ? generatedThrough(item, reached) : item;
+}
+
+/** Takes back what a revision did to records, plans and recurring items, and keeps whatever else has changed since. */
+export function revert(diary: Diary, revision: Revision): Diary {
+  const { before, after } = revision;
   const { removed, added } = recordDifference(before.months, after.months);
   const leaving = added.flatMap(({ id }) => findRecord(diary, id) ?? []);
   const returning = removed.map((record) => ({
@@ -23,10 +40,10 @@ export function revert(diary: Diary, { before, after }: Revision): Diary {
     photo: withLivingStickers(diary, photoOf(before, record)),
   }));
   return {
-    ...replaceRecords(diary, leaving, returning),
+    ...replaceRecords(diary, [...leaving, ...madeSince(diary, revision)], returning),
     instalments: revertList(diary.instalments, before.instalments, after.instalments),
     recurring: revertList(diary.recurring, before.recurring, after.recurring).map((item) =>
-      withLivingTags(diary, item),
+      keepingPace(diary, after, withLivingTags(diary, item)),
     ),
   };
 }

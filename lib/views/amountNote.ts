@@ -1,15 +1,50 @@
 import { isBlank, minorOf, type AmountInput } from '@/lib/basics/amountInput';
 import { showMoney, type MoneyStyle } from '@/lib/basics/money';
 import { counted } from '@/lib/basics/text';
-import { checkAmounts } from '@/lib/diary/entry/check';
+import { checkMoney, type CheckedMoney } from '@/lib/diary/entry/checkMoney';
 import type { EntryValues } from '@/lib/diary/entry/values';
 import { myAmount } from '@/lib/diary/records';
 
-/** "Counts as ₩15,000", once the amounts are in order and a share or a repayment is among them. */
-export function countsAs(values: EntryValues, style: MoneyStyle): string | undefined {
-  const amounts = checkAmounts(values, style);
-  if (!amounts.ok || (isBlank(values.share) && isBlank(values.paidBack))) return undefined;
-  return `Counts as ${showMoney({ amount: myAmount(amounts.value), currency: values.currency }, style)}`;
+type Show = (amount: number) => string;
+
+const mineOf = ({ payments }: CheckedMoney): number =>
+  payments.reduce((sum, payment) => sum + myAmount(payment), 0);
+
+/** "₩33,334 + 2 × ₩33,333". */
+function paymentRuns({ payments }: CheckedMoney, show: Show): string {
+  const runs: { amount: number; count: number }[] = [];
+  for (const { amount } of payments) {
+    const last = runs.at(-1);
+    if (last?.amount === amount) last.count++;
+    else runs.push({ amount, count: 1 });
+  }
+  return runs.map(({ amount, count }) => (count > 1 ? `${count} × ` : '') + show(amount)).join(' + ');
+}
+
+/** "In 3 payments · 2/3 is ₩33,333". */
+function planNote({ months, payments }: CheckedMoney, openId: string, show: Show): string | undefined {
+  if (!months) return undefined;
+  const open = payments.find(({ id }) => id === openId);
+  const whole = `In ${counted(payments.length, 'payment')}`;
+  return open ? `${whole} · ${open.number}/${months} is ${show(open.amount)}` : whole;
+}
+
+/** What an entry comes to, in words, once its amounts are in order. */
+export function moneyNotes(
+  values: EntryValues,
+  style: MoneyStyle,
+): { countsAs: string; isShared: boolean; plan?: string; payments?: string } | undefined {
+  const checked = checkMoney(values, style);
+  if (!checked.ok) return undefined;
+  const money = checked.value;
+  const show: Show = (amount) => showMoney({ amount, currency: values.currency }, style);
+  const mine = mineOf(money);
+  return {
+    countsAs: `Counts as ${show(mine)}`,
+    isShared: mine !== money.amounts.amount || !isBlank(values.share),
+    plan: planNote(money, values.id, show),
+    payments: money.months ? paymentRuns(money, show) : undefined,
+  };
 }
 
 /** "Read as $4,500", so that typed text is never taken for another amount unseen. */
@@ -19,13 +54,18 @@ export function readAs(input: AmountInput, currency: string, style: MoneyStyle):
   return `Read as ${showMoney({ amount: amount.value, currency }, style)}`;
 }
 
-/** The line under Record Entry's amount. */
+/** The lines under Record Entry's amount. */
 export function amountNote(values: EntryValues, style: MoneyStyle): string {
   const { prefill } = values;
+  const notes = moneyNotes(values, style);
   const reuse =
     prefill && `Same again · ${counted(prefill.count, 'time')} · last ${showMoney(prefill.last, style)}`;
-  const reading = [readAs(values.amount, values.currency, style), countsAs(values, style)]
+  const reading = [
+    readAs(values.amount, values.currency, style),
+    notes?.isShared && notes.countsAs,
+    values.repeats && 'Repeats monthly',
+  ]
     .filter(Boolean)
     .join(' · ');
-  return [reading, reuse].filter(Boolean).join('\n');
+  return [reading, notes?.plan, reuse].filter(Boolean).join('\n');
 }

@@ -8,7 +8,8 @@ import { checkEntry } from './check';
 import { datedByUser, withPhoto } from './dating';
 import { resumedEntry } from './draft';
 import { withoutPrefill, withPrefill, withSuggestion } from './prefill';
-import { blankEntry, entryForEdit } from './values';
+import { entryForEdit } from './reopen';
+import { blankEntry } from './values';
 
 const LATER = '2027-01-07T08:15:00+09:00';
 const TAKEN = '2027-01-04T12:25:10+09:00';
@@ -16,7 +17,7 @@ const blank = (day) => blankEntry('new', 'KRW', NOW, day);
 const picture = (source) => photo(undefined, { source, takenAt: TAKEN });
 
 function resave(diary, separators = EN_US) {
-  const entry = valueOf(checkEntry(entryForEdit({ record: allRecords(diary)[0] }), separators));
+  const entry = valueOf(checkEntry(entryForEdit(diary, allRecords(diary)[0], '2027-01-07'), separators));
   return valueOf(applyEntry(diary, entry, { now: () => new Date() }));
 }
 
@@ -78,7 +79,7 @@ describe('the date', () => {
   });
 
   test('is not moved by an own image, the camera, in an edit, or once the user has set it', () => {
-    const edit = entryForEdit({ record: record({ occurredAt: NOW }) });
+    const edit = entryForEdit(diaryOf([]), record({ occurredAt: NOW }), '2027-01-07');
     const entries = [
       withPhoto(blank(), picture('custom'), LATER),
       withPhoto(blank(), picture('camera'), LATER),

@@ -19,7 +19,7 @@ export function withPrefill(
   now: Stamp,
 ): EntryValues {
   const values = withoutPrefill(current);
-  const { amount, currency, name, tagIds, share } = values;
+  const { amount, currency, name, tagIds, share, months } = values;
   const { key, count, last, original } = template;
   return {
     ...values,
@@ -38,7 +38,7 @@ export function withPrefill(
         ? { amount: original.splitShare, currency: original.currency }
         : undefined,
       photoId,
-      replaced: { amount, currency, name, tagIds, share },
+      replaced: { amount, currency, name, tagIds, share, months },
     },
   };
 }

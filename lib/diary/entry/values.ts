@@ -1,13 +1,8 @@
-import {
-  isBlank,
-  leavingCurrency,
-  NO_AMOUNT,
-  prefilledAmount,
-  type AmountInput,
-} from '@/lib/basics/amountInput';
+import { isBlank, leavingCurrency, NO_AMOUNT, type AmountInput } from '@/lib/basics/amountInput';
 import type { Money, Separators } from '@/lib/basics/money';
 import { dayOf, stampAt, type Day, type Stamp } from '@/lib/basics/time';
-import type { Photo, Purchase, Rating } from '../shape';
+import type { Plan } from '../plans/plan';
+import type { Photo, Rating } from '../shape';
 
 /** The fields that "Same again" fills in, and that taking it back restores. */
 export type PrefilledFields = {
@@ -16,6 +11,8 @@ export type PrefilledFields = {
   name: string;
   tagIds: readonly string[];
   share: AmountInput;
+  /** Instalment months as typed; blank for one payment. */
+  months: string;
 };
 
 export type Prefill = {
@@ -40,8 +37,15 @@ export type EntryValues = PrefilledFields & {
   memo: string;
   rating: Rating;
   paidBack: AmountInput;
+  repeats: boolean;
   prefill?: Prefill;
+  /** In the edit of a payment, its plan as it was opened. */
+  plan?: Plan;
+  /** In an edit, whether a recurring item made the record. */
+  isInstance?: boolean;
 };
+
+export type EntryErrors = Partial<Record<keyof EntryValues, string>>;
 
 /** A new entry, dated now or on the day whose [+] was tapped. */
 export function blankEntry(id: string, currency: string, now: Stamp, day?: Day): EntryValues {
@@ -58,25 +62,8 @@ export function blankEntry(id: string, currency: string, now: Stamp, day?: Day):
     rating: 'none',
     share: NO_AMOUNT,
     paidBack: NO_AMOUNT,
-  };
-}
-
-export function entryForEdit({ record, photo }: Purchase): EntryValues {
-  const { id, currency, occurredAt, tagIds, rating, name = '', memo = '' } = record;
-  const field = (amount?: number): AmountInput =>
-    amount ? prefilledAmount({ amount, currency }) : NO_AMOUNT;
-  return {
-    ...blankEntry(id, currency, occurredAt),
-    isEdit: true,
-    datedBy: 'user',
-    photo,
-    amount: field(record.amount),
-    name,
-    tagIds,
-    memo,
-    rating,
-    share: field(record.splitShare),
-    paidBack: field(record.reimbursed),
+    months: '',
+    repeats: false,
   };
 }
 
@@ -95,7 +82,10 @@ export function withCurrency(values: EntryValues, currency: string, separators: 
   };
 }
 
-export function withTagToggled(values: EntryValues, id: string): EntryValues {
+export function withTagToggled<Tagged extends Pick<EntryValues, 'tagIds'>>(
+  values: Tagged,
+  id: string,
+): Tagged {
   const others = values.tagIds.filter((chosen) => chosen !== id);
   return { ...values, tagIds: others.length < values.tagIds.length ? others : [...others, id] };
 }

@@ -1,0 +1,1 @@
+export { SpareMoneyScreen as default } from '@/components/spareMoney/SpareMoneyScreen';

@@ -1,0 +1,83 @@
+import { byId } from '@/lib/basics/cached';
+import { clampedDay, dayOf, dayOfMonth, monthOf, shiftMonth, stampOf, type Month } from '@/lib/basics/time';
+import type { Moment } from '../change';
+import { replaceRecords } from '../records';
+import { withLivingTags } from '../references';
+import type { Diary, DiaryRecord, Purchase, Recurring } from '../shape';
+import { catchUp } from './catchUp';
+
+/** What the user can edit of an item. */
+export type RecurringTerms = Omit<Recurring, 'active' | 'lastGenerated'>;
+
+export function recurringItemOf(diary: Diary, record: DiaryRecord): Recurring | undefined {
+  return record.parentId ? byId(diary.recurring, record.parentId) : undefined;
+}
+
+/** Counts the months through `month` as made. `lastGenerated` never goes back. */
+export function generatedThrough(item: Recurring, month: Month): Recurring {
+  return month > item.lastGenerated ? { ...item, lastGenerated: month } : item;
+}
+
+/** What was due before the edit is made on the old terms, and what the edit makes due, on the new. */
+function withItem(diary: Diary, id: string, edit: (item: Recurring) => Recurring, moment: Moment): Diary {
+  const current = catchUp(diary, moment);
+  const recurring = current.recurring.map((item) => (item.id === id ? edit(item) : item));
+  return catchUp({ ...current, recurring }, moment);
+}
+
+/** Changes later instances only. */
+export function editItem(diary: Diary, terms: RecurringTerms, moment: Moment): Diary {
+  return withItem(diary, terms.id, (item) => ({ ...item, ...withLivingTags(diary, terms) }), moment);
+}
+
+/** Turning an item on again makes nothing for the days on which it was off. */
+export function setItemActive(diary: Diary, id: string, active: boolean, moment: Moment): Diary {
+  if (byId(diary.recurring, id)?.active !== !active) return diary;
+  const today = dayOf(stampOf(moment.now()));
+  const month = monthOf(today);
+  const switched = (item: Recurring): Recurring => {
+    const lastMissed = clampedDay(month, item.dayOfMonth) < today ? month : shiftMonth(month, -1);
+    return { ...(active ? generatedThrough(item, lastMissed) : item), active };
+  };
+  return withItem(diary, id, switched, moment);
+}
+
+/** Its instances stay. */
+export function deleteItem(diary: Diary, id: string): Diary {
+  return { ...diary, recurring: diary.recurring.filter((item) => item.id !== id) };
+}
+
+function withItemLike(
+  diary: Diary,
+  record: DiaryRecord,
+  state: Pick<Recurring, 'id' | 'active' | 'lastGenerated'>,
+): Diary {
+  const { name = '', amount, currency, tagIds, splitShare, occurredAt } = record;
+  const item = { ...state, name, amount, currency, dayOfMonth: dayOfMonth(occurredAt), tagIds, splitShare };
+  return { ...diary, recurring: [...diary.recurring, item] };
+}
+
+/** Follows "Repeat monthly" for a record that has just been saved. For an instance it switches the item. */
+export function withRepeat(
+  diary: Diary,
+  { record, photo }: Purchase,
+  repeats: boolean,
+  moment: Moment,
+): Diary {
+  const item = recurringItemOf(diary, record);
+  if (item) return setItemActive(diary, item.id, repeats, moment);
+  if (!repeats) return diary;
+
+  if (record.kind === 'recurringInstance' && record.parentId) {
+    // Its item was deleted. It comes back as if it had been off, or the other instances would be doubled.
+    const id = record.parentId;
+    const latest = diary.months.find((page) => page.records.some(({ parentId }) => parentId === id))!;
+    const revived = withItemLike(diary, record, { id, active: false, lastGenerated: latest.month });
+    return setItemActive(revived, id, true, moment);
+  }
+
+  const id = moment.makeId();
+  const first: Purchase = { record: { ...record, kind: 'recurringInstance', parentId: id }, photo };
+  const state = { id, active: true, lastGenerated: monthOf(record.occurredAt) };
+  return catchUp(withItemLike(replaceRecords(diary, [record], [first]), record, state), moment);
+}
