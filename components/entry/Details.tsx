@@ -28,7 +28,7 @@ export function Details({ values, errors, update, onTyping, onDone }: Props): Re
   const [isMemoOpened, setMemoOpened] = useState(false);
   const [isMoreOpen, setMoreOpen] = useState(false);
   const hasMemo = isMemoOpened || values.memo !== '';
-  const rowErrors = [errors.name ?? [], isMoreOpen ? [] : moreErrors(errors)].flat();
+  const moreIcon = moreErrors(errors).length > 0 ? 'information' : 'tune-variant';
 
   function openMore(): void {
     onDone();
@@ -37,7 +37,7 @@ export function Details({ values, errors, update, onTyping, onDone }: Props): Re
 
   return (
     <View style={styles.details}>
-      <Panel style={rowErrors.length > 0 && styles.refused}>
+      <Panel style={!!errors.name && styles.refused}>
         <View style={styles.row}>
           <BareInput
             aria-label="Name"
@@ -54,12 +54,10 @@ export function Details({ values, errors, update, onTyping, onDone }: Props): Re
           {!hasMemo && (
             <DetailButton icon="note-text-outline" label="Memo" onPress={() => setMemoOpened(true)} />
           )}
-          <DetailButton icon="tune-variant" label="More" onPress={openMore} />
+          <DetailButton icon={moreIcon} label="More" onPress={openMore} />
         </View>
       </Panel>
-      {rowErrors.map((error) => (
-        <FieldError key={error} message={error} />
-      ))}
+      <FieldError message={errors.name} />
       {hasMemo && (
         <Panel>
           <TextField

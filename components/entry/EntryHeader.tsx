@@ -11,7 +11,7 @@ import type { UpdateEntry } from '@/hooks/entry/useEntryForm';
 import { goBack } from '@/hooks/navigation';
 import { useNow } from '@/hooks/useDiary';
 import { dayOf, type Stamp } from '@/lib/basics/time';
-import { stampLabel } from '@/lib/basics/timeLabels';
+import { dateLabel, stampLabel } from '@/lib/basics/timeLabels';
 import { datedByUser, datedNow } from '@/lib/diary/entry/dating';
 import type { EntryValues } from '@/lib/diary/entry/values';
 import { isScheduled } from '@/lib/diary/records';
@@ -45,7 +45,9 @@ export const EntryHeader = memo(function EntryHeader({
   const now = useNow();
   const [isChoosing, setChoosing] = useState(false);
   const occurredAt = props.occurredAt ?? now;
-  const label = (isPlan ? 'From ' : '') + stampLabel(occurredAt, dayOf(now));
+  const label = isPlan
+    ? `From ${dateLabel(dayOf(occurredAt), dayOf(now))}`
+    : stampLabel(occurredAt, dayOf(now));
   const note = DATE_NOTES[datedBy];
   return (
     <View>

@@ -25,6 +25,7 @@ export function MoreSheet({ values, errors, update, onClose }: Props): ReactNode
         <MoneyField
           label={MORE_LABELS.share}
           placeholder="All of it"
+          note="Of a bill that is split"
           amount={values.share}
           currency={values.currency}
           error={errors.share}
@@ -33,7 +34,7 @@ export function MoreSheet({ values, errors, update, onClose }: Props): ReactNode
         <MoneyField
           label={MORE_LABELS.paidBack}
           placeholder="Nothing"
-          note={values.months ? payment : undefined}
+          note={values.months ? payment : 'Can be added later, by editing the record'}
           amount={values.paidBack}
           currency={values.currency}
           error={errors.paidBack}

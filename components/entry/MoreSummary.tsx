@@ -14,6 +14,8 @@ export function MoreSummary({ values, error }: Props): ReactNode {
   const style = useMoneyStyle();
   const notes = moneyNotes(values, style);
   const amount = showAmountInput(values.amount, values.currency, style);
+  const whole =
+    notes && !notes.isShared ? (notes.payments ?? 'The whole amount') : `of ${notes?.payments ?? amount}`;
   return (
     <View aria-live="polite" style={styles.summary}>
       <Copy variant="title" tone={notes ? 'text' : 'muted'} style={styles.centred}>
@@ -23,7 +25,7 @@ export function MoreSummary({ values, error }: Props): ReactNode {
         <FieldError message={error} />
       ) : (
         <Copy variant="small" tone="muted" style={styles.centred}>
-          {amount ? `of ${notes?.payments ?? amount}` : 'No amount yet'}
+          {amount ? whole : 'No amount yet'}
         </Copy>
       )}
     </View>

@@ -5,6 +5,7 @@ import { useEntry } from '@/hooks/entry/useEntry';
 import type { EntryStart } from '@/hooks/entry/useEntryStart';
 import { useKeypad } from '@/hooks/entry/useKeypad';
 import { followsClock } from '@/lib/diary/entry/values';
+import { moneyError } from '@/lib/views/moreOptions';
 import { AmountBox } from './AmountBox';
 import { Details } from './Details';
 import { EditActions } from './EditActions';
@@ -70,7 +71,7 @@ export function RecordEntry({ start }: { start: EntryStart }): ReactNode {
         <View>
           <AmountBox
             values={values}
-            error={keypad.refusal ?? errors.currency ?? errors.amount}
+            error={keypad.refusal ?? moneyError(errors)}
             update={update}
             onFocus={keypad.comeBack}
           />

@@ -3,8 +3,6 @@ import type { ScrollView } from 'react-native';
 import type { EntryForm } from '@/hooks/entry/useEntryForm';
 import { useStableCallback } from '@/hooks/useStableCallback';
 
-const ALWAYS_IN_VIEW = ['amount', 'currency', 'occurredAt'];
-
 type ScrollProps = { ref: RefObject<ScrollView | null>; onLayout(): void; onContentSizeChange(): void };
 
 /** Keeps the foot of the form in view while it is typed in, and when Save finds an error there. */
@@ -12,10 +10,7 @@ export function useEntryScroll({ errors, saveAttempts }: EntryForm, isTyping: bo
   const ref = useRef<ScrollView>(null);
 
   const showErrors = useStableCallback(() => {
-    const isBelowAmount = Object.entries(errors).some(
-      ([field, error]) => error && !ALWAYS_IN_VIEW.includes(field),
-    );
-    if (isBelowAmount) ref.current?.scrollToEnd();
+    if (errors.tagIds || errors.name || errors.memo) ref.current?.scrollToEnd();
   });
   useEffect(showErrors, [saveAttempts, showErrors]);
 

@@ -12,14 +12,14 @@ import { BalanceQuestion } from './BalanceQuestion';
 type Row = { means: Balance['means']; label: string; icon: GlyphName; prompt: string };
 
 const ROWS: Row[] = [
-  { means: 'cash', label: 'Cash', icon: 'cash', prompt: 'Enter what you have in cash' },
+  { means: 'cash', label: 'Cash', icon: 'cash', prompt: 'No balance yet' },
   {
     means: 'bank',
     label: 'Bank',
     icon: 'bank-outline',
-    prompt: 'Enter what you have for debit and transfers',
+    prompt: 'No balance yet · for debit and transfers',
   },
-  { means: 'easypay', label: 'Easy-pay', icon: 'cellphone', prompt: 'Enter what you have in easy-pay' },
+  { means: 'easypay', label: 'Easy-pay', icon: 'cellphone', prompt: 'No balance yet' },
 ];
 
 type Props = { currency: string; balances: readonly DatedBalance[] };

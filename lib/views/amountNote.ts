@@ -21,12 +21,11 @@ function paymentRuns({ payments }: CheckedMoney, show: Show): string {
   return runs.map(({ amount, count }) => (count > 1 ? `${count} × ` : '') + show(amount)).join(' + ');
 }
 
-/** "In 3 payments · 2/3 is ₩33,333". */
+/** "Plan total · payment 2/3 is ₩33,333". */
 function planNote({ months, payments }: CheckedMoney, openId: string, show: Show): string | undefined {
   if (!months) return undefined;
   const open = payments.find(({ id }) => id === openId);
-  const whole = `In ${counted(payments.length, 'payment')}`;
-  return open ? `${whole} · ${open.number}/${months} is ${show(open.amount)}` : whole;
+  return `Plan total · ${open ? `payment ${open.number}/${months} is ${show(open.amount)}` : 'this payment goes'}`;
 }
 
 /** What an entry comes to, in words, once its amounts are in order. */

@@ -14,6 +14,11 @@ export function moreErrors(errors: EntryErrors): string[] {
   });
 }
 
+/** All that is wrong with the money. It goes under the amount, which is in view on any screen. */
+export function moneyError(errors: EntryErrors): string | undefined {
+  return [errors.currency, errors.amount, ...moreErrors(errors)].filter(Boolean).join('\n') || undefined;
+}
+
 /** What "Repeat monthly" does for this entry, with the records that saving would add at once. */
 export function repeatNote({ occurredAt, isInstance }: EntryValues, today: Day): string {
   if (isInstance) return 'Later months follow its recurring item, in Settings';

@@ -41,6 +41,7 @@ export const button = (name) => screen.getAllByRole('button', { name: startsWith
 export const tab = (name) => screen.getByLabelText(name);
 export const choice = (name) => screen.getByRole('radio', { name });
 export const tag = (name) => screen.getByRole('checkbox', { name });
+export const toggle = (name) => screen.getByRole('switch', { name: startsWith(name) });
 export const field = (label) => screen.getByLabelText(label);
 export const savedRecords = () => allRecords(useLive.getState().diary);
 

@@ -29,7 +29,7 @@ function shortfall(
   if (paid === 0) return `${subject} must be at least ${show(count)} to make ${payments}`;
   return count === 0
     ? `${subject} must be ${show(paid)}: that was paid before today, and no payment is left to change`
-    : `${subject} must be at least ${show(paid + count)}: ${show(paid)} was paid before today, with ${payments} to go`;
+    : `${subject} must be at least ${show(paid + count)}, since ${show(paid)} was paid before today, with ${payments} to go`;
 }
 
 /** What the `past` payments leave of the whole, as `count` portions. */
