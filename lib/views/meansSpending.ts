@@ -1,9 +1,9 @@
-import { divideEvenly } from '@/lib/basics/money';
 import { dayOf, monthOf, shiftDay, type Day, type Stamp } from '@/lib/basics/time';
 import type { DefaultTagId } from '@/lib/diary/defaultTags';
-import { isScheduled, myAmount } from '@/lib/diary/records';
+import { isScheduled } from '@/lib/diary/records';
 import type { Balance, Diary, DiaryRecord } from '@/lib/diary/shape';
 import { tagsIn } from '@/lib/diary/tags';
+import { partsOf } from './slices';
 
 const DRAWN_BY: Record<Balance['means'], DefaultTagId[]> = {
   cash: ['cash'],
@@ -21,14 +21,13 @@ export function paidBy(
   diary: Diary,
   { tagIds, currency, from, now }: Query,
 ): { record: DiaryRecord; part: number }[] {
-  const means = tagsIn(diary.tags, 'means').map(({ id }) => id);
+  const means = tagsIn(diary.tags, 'means');
   const isWanted = (id: string): boolean => tagIds.includes(id);
-  const partOf = (record: DiaryRecord): number => {
-    const own = means.filter((id) => record.tagIds.includes(id));
-    if (own.length === 1) return myAmount(record);
-    const parts = divideEvenly(myAmount(record), own.length);
-    return own.reduce((sum, id, index) => (isWanted(id) ? sum + parts[index]! : sum), 0);
-  };
+  const partOf = (record: DiaryRecord): number =>
+    partsOf(record, means).reduce(
+      (sum, { tag, amount }) => (tag && isWanted(tag.id) ? sum + amount : sum),
+      0,
+    );
   const counts = (record: DiaryRecord): boolean =>
     record.currency === currency &&
     record.tagIds.some(isWanted) &&

@@ -12,6 +12,7 @@ import {
   relaunch,
   savedRecords,
   screen,
+  tab,
   tag,
   tap,
   type,
@@ -33,6 +34,28 @@ async function enterWithMore(amount, fields) {
   for (const [label, text] of Object.entries(fields)) await type(label, text);
   await tap('Done');
 }
+
+test('acceptance check 4: split and reimbursement', async () => {
+  await enterWithMore('60000', { 'My share': '20000' });
+  await tap('Save');
+  await tap(tab('Dashboard'));
+  expect(screen.getByTestId('month-total')).toHaveTextContent(/₩20,000/);
+  expect(screen.getByTestId('slice')).toHaveTextContent(/₩20,000/);
+});
+
+test('acceptance check 5: instalment', async () => {
+  await enterWithMore('100000', { 'Instalment months': '3' });
+  await tap('Save');
+  await tap(tab('Calendar'));
+  for (const [month, figure] of [
+    ['01', /33,334/],
+    ['02', /33,333/],
+    ['03', /33,333/],
+  ]) {
+    expect(screen.getByTestId(`cell-2027-${month}-07`)).toHaveTextContent(figure);
+    await tap('Next month');
+  }
+});
 
 test('money paid back later is added by editing the record, with a live "Counts as"', async () => {
   installDiary(diaryOf([record({ name: 'Pizza', amount: 60_000, splitShare: 20_000 })]));

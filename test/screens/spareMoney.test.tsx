@@ -9,6 +9,7 @@ import {
   pass,
   relaunch,
   screen,
+  tab,
   tap,
   toggle,
   type,
@@ -74,7 +75,7 @@ test('what is recorded after a balance shows beside it, outside the sum', async 
   await pass(60_000);
   await relaunch();
   await addRecord({ amount: '4500', tags: ['cash'] });
-  await tap(screen.getByLabelText(/^Settings/));
+  await tap(tab('Settings'));
   await tap('Spare money');
   expect(button('Cash')).toHaveTextContent(/₩50,000 as of Thu 7 Jan\s₩4,500 recorded since/);
   expect(line('result')).toHaveTextContent(/₩50,000/);

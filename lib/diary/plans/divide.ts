@@ -1,7 +1,7 @@
 import { divideEvenly } from '@/lib/basics/money';
 import { failure, success, type Result } from '@/lib/basics/result';
 import { counted } from '@/lib/basics/text';
-import { sumOf, type Portion } from './plan';
+import { addUp, type Portion } from './plan';
 
 /** Puts minor units into words for an error. */
 export type ShowAmount = (amount: number) => string;
@@ -39,7 +39,7 @@ export function divideRest(
   count: number,
   show: ShowAmount,
 ): Result<Portion[], { amount?: string; share?: string }> {
-  const paid = sumOf(past);
+  const paid = addUp(past);
   const totalError = shortfall('The total', { wanted: amount, paid: paid.total, count }, show);
   if (totalError) return failure({ amount: totalError });
 

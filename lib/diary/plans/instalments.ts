@@ -1,6 +1,6 @@
 import { findRecord, replaceRecords } from '../records';
 import type { Diary, Instalment } from '../shape';
-import { instalmentOf, paymentsOf, sumOf, type Portion } from './plan';
+import { instalmentOf, paymentsOf, addUp, type Portion } from './plan';
 
 /** Sets an Instalment's total and share from its payments, so they cannot disagree. With none, it goes. */
 export function withInstalment(
@@ -10,7 +10,7 @@ export function withInstalment(
 ): Diary {
   const others = diary.instalments.filter(({ id }) => id !== instalment.id);
   if (payments.length === 0) return { ...diary, instalments: others };
-  const { total, share } = sumOf(payments);
+  const { total, share } = addUp(payments);
   const splitShare = payments.some((payment) => payment.splitShare) ? share : undefined;
   return { ...diary, instalments: [...others, { ...instalment, total, splitShare }] };
 }

@@ -65,7 +65,7 @@ export function isMoved(plan: Plan, start: Stamp): boolean {
 }
 
 /** Payments added up. One that is not split is wholly mine. */
-export function sumOf(portions: readonly Portion[]): { total: number; share: number } {
+export function addUp(portions: readonly Portion[]): { total: number; share: number } {
   return {
     total: portions.reduce((sum, { amount }) => sum + amount, 0),
     share: portions.reduce((sum, { amount, splitShare }) => sum + (splitShare ?? amount), 0),
