@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import sharp from 'sharp';
 import { expect, expectPicture, test } from './app';
 import { jpegFile } from './photos';
