@@ -6,20 +6,21 @@ import { checkCoherence } from './coherence';
 import { headSchema, pageSchema } from './diarySchema';
 import { flawIn } from './fields';
 import { imagesOf, mentionedImages } from './images';
+import { planFlaw } from './planFlaw';
 import type { Refusal } from './refusal';
 import { eachWatched } from './watch';
 
 type Accepted = Omit<InferOutput<typeof headSchema>, 'months'> & { months: InferOutput<typeof pageSchema>[] };
 
-/** A type with every field spelled out, so that even an optional one counts in a comparison. */
-type Outline<T> = T extends readonly (infer Item)[]
-  ? Outline<Item>[]
+/** Every field as a pair of its path and a type that it can have. TypeScript compares nested types only so deep. */
+type Leaves<T, Path extends string = ''> = T extends readonly (infer Item)[]
+  ? Leaves<Item, `${Path}[]`>
   : T extends object
-    ? { [Key in keyof T]-?: [Outline<T[Key]>] }
-    : T;
+    ? { [Key in keyof T & string]: Leaves<T[Key], `${Path}.${Key}`> }[keyof T & string]
+    : [Path, T];
 
 /** A Diary only while the schema and lib/diary/shape.ts agree exactly. Otherwise this file does not compile. */
-type Checked = [Outline<Accepted>, Outline<Diary>] extends [Outline<Diary>, Outline<Accepted>]
+type Checked = [Leaves<Accepted>, Leaves<Diary>] extends [Leaves<Diary>, Leaves<Accepted>]
   ? Diary
   : 'diarySchema.ts must be brought in step with shape.ts';
 
@@ -48,6 +49,8 @@ export async function checkDiary(
     checkPage(page);
   });
 
+  const mismatch = planFlaw(diary);
+  if (mismatch) refuse(mismatch);
   const images = imagesOf(diary);
   for (const { filePath, size, sha256 } of mentionedImages(diary)) {
     const image = images.get(filePath);

@@ -29,7 +29,6 @@ export function checkCoherence(diary: Diary, refuse: (flaw: string) => never): (
 
   const tags = idsOf('tag', diary.tags);
   const stickers = idsOf('sticker', diary.stickers);
-  const plans = idsOf('instalment plan', diary.instalments);
   const records = new Set<string>();
   const photos = new Set<string>();
   let newer: DiaryRecord | undefined;
@@ -46,11 +45,11 @@ export function checkCoherence(diary: Diary, refuse: (flaw: string) => never): (
     if (newer && newestFirst(newer, record) > 0) fail('is out of order');
     if (share > record.amount) fail('has a share above its amount');
     if (record.reimbursed > share) fail('has more paid back than its share');
-    if (record.kind === 'instalment') allKnown('instalment plan', [record.parentId ?? ''], plans);
     checkTags(record);
     newer = record;
   }
 
+  idsOf('instalment plan', diary.instalments);
   idsOf('recurring item', diary.recurring);
   for (const item of diary.recurring) {
     checkTags(item);

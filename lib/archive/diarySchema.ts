@@ -77,7 +77,7 @@ const instalment = v.strictObject({
   id,
   total: amount,
   currency,
-  months: whole(1, 36),
+  months: whole(2, 36),
   startMonth: month,
   dayOfMonth,
   splitShare,

@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 import { MAX_AMOUNT } from '@/lib/basics/money';
+import { clampedDay, shiftMonth } from '@/lib/basics/time';
 import { defaultTags, TAG_GROUPS } from '@/lib/diary/defaultTags';
+import { withInstalment } from '@/lib/diary/plans/instalments';
 import { storedFile } from './backups';
 import { diaryOf, photo, record } from './diaries';
 
@@ -45,7 +47,7 @@ const anyRecord = fc.record({
   name: maybe(text(100)),
   memo: maybe(text(2000)),
   occurredAt: stamp,
-  kind: fc.constantFrom('normal', 'instalment', 'recurringInstance'),
+  kind: fc.constantFrom('normal', 'recurringInstance'),
   rating: fc.constantFrom('none', 'satisfied', 'regretted'),
   tagIds,
   shared: maybe(fraction),
@@ -75,14 +77,19 @@ function assemble({ contents, records, plan, recurring, balance, ownGroup, hidde
     const splitShare = shared ? Math.ceil(fields.amount * shared) : undefined;
     return record({
       ...fields,
-      parentId: { instalment: 'plan', recurringInstance: 'item-0' }[fields.kind],
+      parentId: fields.kind === 'normal' ? undefined : 'item-0',
       splitShare,
       reimbursed: Math.floor((splitShare ?? fields.amount) * paidBack),
       photo: picture && photoFrom(picture, `photo-${index}`),
     });
   });
+  const { kept, each, ...terms } = plan;
+  const payments = kept
+    .filter((index) => index < plan.months)
+    .map((index) => clampedDay(shiftMonth(plan.startMonth, index), plan.dayOfMonth))
+    .map((at) => record({ at, amount: each, currency: plan.currency, kind: 'instalment', parentId: 'plan' }));
   const own = { id: 'own', group: ownGroup, name: '여행 🧳', isDefault: false, order: 20 };
-  const diary = diaryOf(made, {
+  const diary = diaryOf([...made, ...payments], {
     settings,
     tags: [...defaultTags(), own].map((tag) => ({ ...tag, hidden: hidden.includes(tag.id) })),
     stickerPacks: [{ id: 'pack', name: 'Shapes', createdAt }],
@@ -95,11 +102,10 @@ function assemble({ contents, records, plan, recurring, balance, ownGroup, hidde
         ...storedFile(files, 'stickers/star.png', contents[3]),
       },
     ],
-    instalments: [{ id: 'plan', ...plan }],
     recurring: recurring.map((item, index) => ({ id: `item-${index}`, ...item })),
     balances: balance ? [{ means: 'bank', updatedAt: createdAt, ...balance }] : [],
   });
-  return { diary, files };
+  return { diary: withInstalment(diary, { id: 'plan', ...terms }, payments), files };
 }
 
 /** Any diary that the app could hold, with its files. */
@@ -108,7 +114,8 @@ export const anyDiary = fc
     contents: fc.tuple(content, content, content, content),
     records: some(anyRecord, 12),
     plan: fc.record({
-      total: amount,
+      each: between(1, 10 ** 10),
+      kept: fc.uniqueArray(between(0, 35)),
       currency,
       months: between(2, 36),
       startMonth: month,
