@@ -10,6 +10,11 @@ export type SeenDiary = { diary: Diary; now: Stamp };
 /** False inside a tab, or a side of the Spending tab, that is kept but not shown. */
 export const IsLayerShown = createContext(true);
 
+export function useIsInFront(): boolean {
+  const isFocused = useIsFocused();
+  return use(IsLayerShown) && isFocused;
+}
+
 function useStoreWhile<State>(store: StoreApi<State>, isWatched: boolean): State {
   const [lastSeen, setLastSeen] = useState(store.getState);
   const seen = useStore(store, (state) => (isWatched ? state : lastSeen));
@@ -19,8 +24,7 @@ function useStoreWhile<State>(store: StoreApi<State>, isWatched: boolean): State
 
 /** A store's state. It stands still while the screen is out of sight, and catches up before that is drawn again. */
 export function useInFront<State>(store: StoreApi<State>): State {
-  const isFocused = useIsFocused();
-  return useStoreWhile(store, use(IsLayerShown) && isFocused);
+  return useStoreWhile(store, useIsInFront());
 }
 
 export function useDiaryInFront(): SeenDiary {

@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Timeline } from '@/components/timeline/Timeline';
-
-export default function SpendingRoute(): ReactNode {
-  return <Timeline />;
-}
+export { SpendingTab as default } from '@/components/album/SpendingTab';

@@ -1,8 +1,8 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/hooks/useColors';
 import { undoNotice, useNotice } from '@/hooks/useNotice';
+import { useIsInFront } from '@/hooks/useSeenDiary';
 import { useSpoken } from '@/hooks/useSpoken';
 import { GUTTER, RADIUS, TARGET } from '@/lib/look/metrics';
 import { Copy } from './Copy';
@@ -12,7 +12,7 @@ import { Tap } from './Tap';
 export function NoticeBar(): ReactNode {
   const styles = useStyles();
   const current = useNotice();
-  const notice = useIsFocused() ? current : undefined;
+  const notice = useIsInFront() ? current : undefined;
   useSpoken(notice?.text);
   if (!notice) return null;
   return (

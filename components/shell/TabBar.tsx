@@ -4,6 +4,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph, type GlyphName } from '@/components/kit/Glyph';
 import { Layer } from '@/components/kit/Layer';
+import { toggleAlbum } from '@/hooks/useAlbum';
 import { useColors } from '@/hooks/useColors';
 
 const BAR_HEIGHT = 56;
@@ -37,9 +38,14 @@ export function TabBar(): ReactNode {
         tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },
       }}
     >
-      <Tabs.Screen name="index" options={tab('Spending', 'image-multiple')} />
+      <Tabs.Screen
+        name="index"
+        options={tab('Spending', 'image-multiple')}
+        listeners={({ navigation }) => ({ tabPress: () => navigation.isFocused() && toggleAlbum() })}
+      />
       <Tabs.Screen name="calendar" options={tab('Calendar', 'calendar-month-outline')} />
       <Tabs.Screen name="dashboard" options={tab('Dashboard', 'chart-donut')} />
+      <Tabs.Screen name="recap" options={tab('Recap', 'cards-outline')} />
       <Tabs.Screen name="settings" options={tab('Settings', 'cog-outline')} />
     </Tabs>
   );

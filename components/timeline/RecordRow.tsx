@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { RecordSummary } from '@/components/record/RecordSummary';
 import { openRecord } from '@/hooks/navigation';
 import { themedStyles } from '@/hooks/useColors';
-import { useIsScheduled, usePhotoOf, useShowMoney } from '@/hooks/useDiary';
-import { myAmount } from '@/lib/diary/records';
+import { useIsScheduled, useMoneyStyle, usePhotoOf } from '@/hooks/useDiary';
 import type { DiaryRecord } from '@/lib/diary/shape';
 import { GUTTER, RADIUS } from '@/lib/look/metrics';
+import { figuresOf } from '@/lib/views/figures';
 
 type Props = { record: DiaryRecord; height: number; isFirst: boolean; isLast: boolean; isNew: boolean };
 
@@ -19,8 +19,6 @@ export const RecordRow = memo(function RecordRow({
   isNew,
 }: Props): ReactNode {
   const styles = useStyles();
-  const show = useShowMoney();
-  const mine = myAmount(record);
   const marks = useIsScheduled(record) ? ['Scheduled'] : [];
   return (
     <View
@@ -31,8 +29,7 @@ export const RecordRow = memo(function RecordRow({
         record={record}
         photo={usePhotoOf(record)}
         marks={marks}
-        figure={show({ amount: mine, currency: record.currency })}
-        note={mine === record.amount ? undefined : `of ${show(record)}`}
+        {...figuresOf(record, useMoneyStyle())}
         onPress={() => openRecord(record.id)}
       />
     </View>

@@ -1,0 +1,1 @@
+export { RecapTab as default } from '@/components/recap/RecapTab';

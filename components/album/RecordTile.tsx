@@ -1,0 +1,38 @@
+import { memo, type ReactNode } from 'react';
+import { Copy } from '@/components/kit/Copy';
+import { Glyph } from '@/components/kit/Glyph';
+import { Tap } from '@/components/kit/Tap';
+import { tagGlyph } from '@/components/photo/tagGlyph';
+import { openViewer } from '@/hooks/useAlbum';
+import { useMoneyStyle, usePhotoOf, useTags, useToday } from '@/hooks/useDiary';
+import { stampLabel } from '@/lib/basics/timeLabels';
+import type { DiaryRecord } from '@/lib/diary/shape';
+import { TIGHT_TEXT_SCALE } from '@/lib/look/metrics';
+import { figuresOf } from '@/lib/views/figures';
+import { titleOf } from '@/lib/views/titles';
+import { Square } from './Square';
+
+type Props = { albumId: string; record: DiaryRecord; size: number };
+
+/** A record's photo, or its name and amount if it has none. */
+export const RecordTile = memo(function RecordTile({ albumId, record, size }: Props): ReactNode {
+  const title = titleOf(useTags(), record);
+  const { figure } = figuresOf(record, useMoneyStyle());
+  return (
+    <Tap
+      testID="record-tile"
+      aria-label={`${title}, ${figure}, ${stampLabel(record.occurredAt, useToday())}`}
+      onPress={() => openViewer(albumId, record.id)}
+    >
+      <Square photo={usePhotoOf(record)} size={size} radius={10}>
+        <Glyph name={tagGlyph(record.tagIds)} tone="muted" />
+        <Copy variant="label" numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+          {title}
+        </Copy>
+        <Copy variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+          {figure}
+        </Copy>
+      </Square>
+    </Tap>
+  );
+});
