@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { use, useCallback, useEffect, useMemo, useState } from 'react';
 import { dayOf } from '@/lib/basics/time';
 import { useHandOff } from '@/lib/state/handOff';
 import { useLive } from '@/lib/state/live';
 import { timelineOf, type TimelineExtent, type TimelineLine } from '@/lib/views/timeline';
-import { useDiaryInTab } from './useSeenDiary';
+import { IsLayerShown, useDiaryInTab } from './useSeenDiary';
 
 const LINES_AT_A_TIME = 200;
 
@@ -17,15 +17,17 @@ type TimelineState = {
 
 export function useTimeline(): TimelineState {
   const { diary, now } = useDiaryInTab();
-  const landed = useHandOff((handOff) => handOff.landed);
+  const isShown = use(IsLayerShown);
+  const [landed, setLanded] = useState<TimelineState['landed']>();
   const [extent, setExtent] = useState<TimelineExtent>({ isScheduledOpen: false, minLines: LINES_AT_A_TIME });
   const { lines, hasMore } = useMemo(() => timelineOf(diary, now, extent), [diary, now, extent]);
 
-  // A record may land years back, or among the scheduled ones.
+  // A record may land years back, or among the scheduled ones. One saved from another tab moves nothing.
   useEffect(
     () =>
       useHandOff.subscribe((handOff, earlier) => {
-        if (!handOff.landed || handOff.landed === earlier.landed) return;
+        if (!isShown || !handOff.landed || handOff.landed === earlier.landed) return;
+        setLanded(handOff.landed);
         const day = dayOf(handOff.landed.occurredAt);
         const today = dayOf(useLive.getState().now);
         setExtent((shown) => {
@@ -33,7 +35,7 @@ export function useTimeline(): TimelineState {
           return day < (shown.through ?? today) ? { ...shown, through: day } : shown;
         });
       }),
-    [],
+    [isShown],
   );
 
   return {

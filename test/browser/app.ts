@@ -25,6 +25,7 @@ export class App {
   button = (name) => this.page.getByRole('button', { name: startsWith(name) }).last();
   tab = (name) => this.page.getByRole('tab', { name });
   choice = (name) => this.page.getByRole('radio', { name, exact: true });
+  card = (name) => this.page.getByRole('group', { name: startsWith(name) });
   tag = (name) => this.page.getByRole('checkbox', { name, exact: true });
   field = (name) => this.page.getByRole('textbox', { name, exact: true });
   text = (text) => this.page.getByText(text, { exact: true }).filter({ visible: true });

@@ -40,6 +40,7 @@ export async function relaunch() {
 export const button = (name) => screen.getAllByRole('button', { name: startsWith(name) }).at(-1);
 export const tab = (name) => screen.getByLabelText(name);
 export const choice = (name) => screen.getByRole('radio', { name });
+export const card = (name) => screen.getByRole('group', { name: startsWith(name) });
 export const tag = (name) => screen.getByRole('checkbox', { name });
 export const toggle = (name) => screen.getByRole('switch', { name: startsWith(name) });
 export const field = (label) => screen.getByLabelText(label);
