@@ -6,12 +6,8 @@ import { useDiaryInFront } from './useSeenDiary';
 
 type Round = { filter: DeckFilter; passed: readonly DiaryRecord[] };
 
-export type DeckEnding = 'lastCardPassed' | 'allRated' | 'noRecords';
-
 type Recap = Deck & {
   filter: DeckFilter;
-  /** Why the deck is empty, if it is. */
-  ending?: DeckEnding;
   deal(filter: DeckFilter): void;
   skip(record: DiaryRecord): void;
   /** False if the rating could not be saved, and the card stays. */
@@ -24,11 +20,6 @@ export function useRecap(): Recap {
   const [{ filter, passed }, setRound] = useState<Round>({ filter: 'unrated', passed: [] });
   const deck = useMemo(() => deckOf(diary, now, filter, passed), [diary, now, filter, passed]);
 
-  function ending(): DeckEnding {
-    if (deckOf(diary, now, filter, []).count > 0) return 'lastCardPassed';
-    return deckOf(diary, now, 'all', []).count > 0 ? 'allRated' : 'noRecords';
-  }
-
   function skip(record: DiaryRecord): void {
     setRound((round) => ({ ...round, passed: [...round.passed, record] }));
   }
@@ -36,7 +27,6 @@ export function useRecap(): Recap {
   return {
     ...deck,
     filter,
-    ending: deck.count === 0 ? ending() : undefined,
     deal: (chosen) => setRound({ filter: chosen, passed: [] }),
     skip,
     async mark(record, rating) {

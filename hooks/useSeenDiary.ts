@@ -32,6 +32,10 @@ export function useDiaryInFront(): SeenDiary {
 }
 
 /** Stands still only in a hidden tab, so that opening Record Entry over the caller does not redraw it. */
+export function useInTab<State>(store: StoreApi<State>): State {
+  return useStoreWhile(store, use(IsLayerShown));
+}
+
 export function useDiaryInTab(): SeenDiary {
-  return useStoreWhile(useLive, use(IsLayerShown));
+  return useInTab(useLive);
 }

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { start, useStartUpState, type StartUp } from '@/lib/state/startUp';
 import { startUpkeep } from '@/lib/state/upkeep';
 import { useServices } from './useDiary';
+import { useInTab } from './useSeenDiary';
 
 export { acknowledgeRecovery, start as retryStartUp } from '@/lib/state/startUp';
 
@@ -12,7 +13,7 @@ export function useStartUp(): StartUp {
 
 /** False for the moment after launch in which a long diary's older months are still being read. */
 export function useIsDiaryWhole(): boolean {
-  return useStartUpState(({ phase }) => phase === 'ready');
+  return useInTab(useStartUpState).phase === 'ready';
 }
 
 export function useUpkeep(): void {

@@ -7,7 +7,7 @@ import { useMoneyStyle } from '@/hooks/useDiary';
 import { fittedFigure } from '@/lib/basics/fittedFigure';
 import { showMoney } from '@/lib/basics/money';
 import { dayOfMonth, type Day } from '@/lib/basics/time';
-import { dateLabel } from '@/lib/basics/timeLabels';
+import { spokenDate } from '@/lib/basics/timeLabels';
 import { TIGHT_TEXT_SCALE } from '@/lib/look/metrics';
 import type { DaySummary } from '@/lib/views/days';
 
@@ -21,15 +21,19 @@ type Props = {
   onChoose(day: Day): void;
 };
 
-/** A day's total in the chosen currency, and a dot if it has others. Its name says them all in full. */
+/** A day's total in the chosen currency, and a dot if it has others. */
 export function DayCell({ summary, currency, today, isChosen, figure, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const moneyStyle = useMoneyStyle();
   const { day, totals, hasScheduled } = summary;
   const total = totals.find((money) => money.currency === currency);
+  const others = totals.filter((money) => money !== total);
+  const text = total && fittedFigure(total, moneyStyle, figure.ems);
+  // Voice control needs the name to hold what is seen, in the same order.
   const spoken = [
-    dateLabel(day, today),
-    ...totals.map((money) => showMoney(money, moneyStyle)),
+    spokenDate(day),
+    text && `${text} ${currency}`,
+    ...others.map((money) => showMoney(money, moneyStyle)),
     hasScheduled && 'includes scheduled',
     day === today && 'today',
   ];
@@ -48,7 +52,7 @@ export function DayCell({ summary, currency, today, isChosen, figure, onChoose }
       >
         {dayOfMonth(day)}
       </Copy>
-      {total && (
+      {text && (
         <Copy
           variant="caption"
           tone={isChosen ? 'onPrimary' : 'muted'}
@@ -57,10 +61,10 @@ export function DayCell({ summary, currency, today, isChosen, figure, onChoose }
           adjustsFontSizeToFit
           style={{ fontSize: figure.fontSize }}
         >
-          {fittedFigure(total, moneyStyle, figure.ems)}
+          {text}
         </Copy>
       )}
-      {totals.some((money) => money !== total) && (
+      {others.length > 0 && (
         <View testID="other-currencies" style={[styles.dot, isChosen && styles.chosenDot]} />
       )}
     </Tap>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { BlankSlate } from '@/components/kit/BlankSlate';
 import { PillButton } from '@/components/kit/PillButton';
 import { openEntry } from '@/hooks/navigation';
-import type { DeckEnding } from '@/hooks/useRecap';
+import type { DeckEnding } from '@/lib/views/deck';
 
 type Props = { ending: DeckEnding; onStartAgain(): void; onShowAll(): void };
 

@@ -6,6 +6,7 @@ import { Glyph, type GlyphName } from '@/components/kit/Glyph';
 import { Layer } from '@/components/kit/Layer';
 import { toggleAlbum } from '@/hooks/useAlbum';
 import { useColors } from '@/hooks/useColors';
+import { gatedScreen } from './WholeDiaryGate';
 
 const BAR_HEIGHT = 56;
 
@@ -28,7 +29,7 @@ export function TabBar(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
-      screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
+      screenLayout={(scene) => <TabScene routeKey={scene.route.key}>{gatedScreen(scene)}</TabScene>}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

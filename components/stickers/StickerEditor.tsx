@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGestures } from '@/components/gestures/useGestures';
 import { Header } from '@/components/kit/Header';
 import { Overlay } from '@/components/kit/Overlay';
 import { PillButton } from '@/components/kit/PillButton';
@@ -8,11 +9,8 @@ import { Question } from '@/components/kit/Question';
 import { RoundButton } from '@/components/kit/RoundButton';
 import { Waiting } from '@/components/kit/Waiting';
 import { themedStyles } from '@/hooks/useColors';
-import { useLoaded } from '@/hooks/useLoaded';
 import type { Photo } from '@/lib/diary/shape';
 import { COLUMN_WIDTH } from '@/lib/look/metrics';
-
-const loadWorkspace = () => import('./StickerWorkspace');
 
 type Props = { photo: Photo; onChange(placements: Photo['placements']): void; onClose(): void };
 
@@ -20,7 +18,7 @@ type Props = { photo: Photo; onChange(placements: Photo['placements']): void; on
 export function StickerEditor({ photo, onChange, onClose }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const loaded = useLoaded(loadWorkspace);
+  const loaded = useGestures();
   const [original] = useState(photo.placements);
   const [isAsking, setAsking] = useState(false);
 

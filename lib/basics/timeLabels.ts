@@ -22,3 +22,8 @@ export function stampLabel(stamp: Stamp, today: Day): string {
 export function monthLabel(month: Month): string {
   return format(localDate(`${month}-15`), 'MMMM yyyy');
 }
+
+/** "Tuesday, January 5", for a screen reader. */
+export function spokenDate(day: Day): string {
+  return format(localDate(day, '12:00'), 'EEEE, MMMM d');
+}

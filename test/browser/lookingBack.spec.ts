@@ -58,6 +58,19 @@ test('acceptance check 9: custom tag', async ({ app, page }) => {
   await expect(page.getByTestId('donut').locator('path')).toHaveCount(2);
 });
 
+test('launch loads one script, and the gesture libraries come only when they are needed', async ({
+  app,
+  page,
+}) => {
+  const scripts = [];
+  page.on('request', (request) => request.resourceType() === 'script' && scripts.push(request.url()));
+  await app.open(threeRecords());
+  expect(scripts).toEqual([expect.stringContaining('/entry-')]);
+  await app.tap(app.tab('Recap'));
+  await expect(app.card('Latte')).toBeVisible();
+  expect(scripts.slice(1)).toEqual([expect.stringContaining('/gestures-')]);
+});
+
 test.describe('with a finger', () => {
   test.use({ hasTouch: true });
 
@@ -176,11 +189,12 @@ for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
     await app.open(await demoDiary({ records: 200, now: NOW }));
     const steps = [
-      [app.tab('Calendar'), app.button('Add to Today')],
-      [app.tab('Dashboard'), page.getByTestId('donut')],
-      [app.tab('Recap'), app.button('Skip')],
-      [app.tab('Spending'), app.button('Show tags')],
       ['Show tags', app.button('Show timeline')],
+      [app.tab('Dashboard'), page.getByTestId('donut')],
+      ['Previous month', app.button('December 2026')],
+      [app.tab('Calendar'), app.button('Thursday, December 31')],
+      [app.tab('Recap'), app.button('Skip')],
+      [app.tab('Spending'), app.button('Show timeline')],
       ['café', app.button('Back')],
       [page.getByTestId('record-tile').first(), page.getByRole('group', { name: /café/ })],
     ];

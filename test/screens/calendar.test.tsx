@@ -21,13 +21,13 @@ test('a day shows its total in full, and opens its records', async () => {
   expect(screen.getByText('No records on this day')).toBeVisible();
 
   await tap('Next month');
-  expect(button('Fri 5 Feb, ₩33,333, includes scheduled')).toBeVisible();
+  expect(button('Friday, February 5, 33,333 KRW, includes scheduled')).toBeVisible();
   expect(screen.getByText('includes ₩33,333 scheduled')).toBeVisible();
   await tap('Next month');
   expect(screen.getByText('No records in this month')).toBeVisible();
 
   await tap('March 2027');
-  await tap('Tue 5 Jan');
+  await tap('Tuesday, January 5');
   await tap('Desk');
   expect(field('Amount')).toHaveDisplayValue('₩33,334');
 });
@@ -35,7 +35,7 @@ test('a day shows its total in full, and opens its records', async () => {
 test('a day’s [+] records on that day, and the Calendar shows it on return', async () => {
   await openCalendar([]);
   await tap('Previous month');
-  await tap('Thu 24 Dec 2026');
+  await tap('Thursday, December 24');
   await tap('Add to Thu 24 Dec 2026');
   await tap('Text only');
   await keys('9000');

@@ -2,7 +2,7 @@ import * as entryStart from '@/hooks/entry/useEntryStart';
 import * as reading from '@/lib/store/readDiary';
 import { putDocument } from '@/test/doubles/phone';
 import { diaryOf, longDiary, record } from '@/test/support/diaries';
-import { button, launch, pass, screen, tap } from '@/test/support/screens';
+import { button, launch, pass, screen, tab, tap } from '@/test/support/screens';
 import { installDiary } from '@/test/support/services';
 
 test('the user is told of a damaged diary file before the earlier copy opens', async () => {
@@ -66,6 +66,20 @@ describe('while a long diary’s older months are being read', () => {
     expect(button('Save')).toBeVisible();
     expect(screen.queryByLabelText(/^Same again/)).toBeNull();
     await readOn();
+    expect(button('Same again: café')).toHaveAccessibleName(/1,200 times/);
+  });
+
+  test('the other tabs and the albums wait, and then count every record', async () => {
+    await launch();
+    for (const name of ['Spending', 'Calendar', 'Dashboard', 'Recap']) {
+      await tap(tab(name));
+      expect(screen.getByLabelText('Loading')).toBeVisible();
+    }
+    await readOn();
+    expect(screen.getByText('1,202 records left')).toBeVisible();
+    await tap(tab('Spending'));
+    expect(button('café, 1,202 records')).toBeVisible();
+    await tap(tab('Spending'));
     expect(button('Same again: café')).toHaveAccessibleName(/1,200 times/);
   });
 
