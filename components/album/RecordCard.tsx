@@ -8,11 +8,12 @@ import { tagGlyph } from '@/components/photo/tagGlyph';
 import { RATINGS } from '@/components/record/RatingChoice';
 import { TagLine } from '@/components/record/TagLine';
 import { themedStyles } from '@/hooks/useColors';
-import { useIsScheduled, useMoneyStyle, usePhotoOf, useTags, useToday } from '@/hooks/useDiary';
+import { useDiaryPart, useIsScheduled, useMoneyStyle, usePhotoOf, useTags, useToday } from '@/hooks/useDiary';
 import { stampLabel } from '@/lib/basics/timeLabels';
 import type { DiaryRecord } from '@/lib/diary/shape';
 import { GAP, GUTTER, TIGHT_TEXT_SCALE } from '@/lib/look/metrics';
 import { figuresOf } from '@/lib/views/figures';
+import { recordMark } from '@/lib/views/recordMark';
 import { tagNames, titleOf } from '@/lib/views/titles';
 
 const TIGHT = { maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
@@ -30,6 +31,7 @@ export const RecordCard = memo(function RecordCard({ record, fit }: Props): Reac
   const names = tagNames(tags, record.tagIds);
   const marks = [
     RATINGS.find(({ rating }) => rating === record.rating)?.label ?? [],
+    useDiaryPart((diary) => recordMark(diary, record)) ?? [],
     useIsScheduled(record) ? 'Scheduled' : [],
   ].flat();
   const spoken = [title, figure, note, when, ...marks, ...(record.name ? names : []), record.memo];

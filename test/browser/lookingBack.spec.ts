@@ -9,6 +9,13 @@ const ratings = async (app) => (await app.storedRecords()).map(({ rating }) => r
 const scrollTo = (list, top) =>
   list.evaluate((element, to) => ((element.scrollTop = to), element.scrollTop), top);
 
+function scrollToEnd(list, last) {
+  return expect(async () => {
+    await scrollTo(list, 1e7);
+    await expect(last).toBeInViewport({ timeout: 500 });
+  }).toPass();
+}
+
 /** Draws a finger sideways from the middle of the screen. */
 async function swipe(page, distance) {
   const browser = await page.context().newCDPSession(page);
@@ -134,10 +141,7 @@ test('a large album mounts only what is near the screen, down to its last record
   await app.open({ ...(await demoDiary({ records: 5000, now: NOW })), path: '/album/cafe' });
   const tiles = page.getByTestId('record-tile');
   await expectPicture(tiles.first());
-  await expect(async () => {
-    await scrollTo(page.getByTestId('album-grid'), 1e7);
-    await expect(tiles.last()).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await scrollToEnd(page.getByTestId('album-grid'), tiles.last());
   expect(await tiles.count()).toBeLessThan(100);
 
   await app.tap(tiles.last());
@@ -162,6 +166,23 @@ test.describe('on a small phone', () => {
     await app.tap(cell);
     await expect(app.button('Desk')).toBeInViewport({ ratio: 1 });
     await expect(app.button('Add to Tue 5 Jan')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the albums and a grid keep their place under the next screen', async ({ app, page }) => {
+    await app.open(await demoDiary({ records: 500, now: NOW }));
+    await app.tap('Show tags');
+    await scrollToEnd(page.getByTestId('albums'), app.button('cash'));
+    await app.tap('cash');
+    const lastTile = page.getByTestId('record-tile').last();
+    await scrollToEnd(page.getByTestId('album-grid'), lastTile);
+    await app.tap(lastTile);
+    await app.tap(app.tag('Satisfied'));
+    await expect(page.getByRole('group', { name: /cash/ })).toBeVisible();
+
+    for (const last of [lastTile, app.button('cash')]) {
+      await app.tap('Back');
+      await expect(last).toBeInViewport({ ratio: 0.9 });
+    }
   });
 
   test('the “+” covers nothing at the end of a scroll', async ({ app, page }) => {
