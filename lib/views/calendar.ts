@@ -3,7 +3,7 @@ import type { Diary } from '@/lib/diary/shape';
 import { everyDayOf, summaryOf, type DaySummary } from './days';
 
 /** Seven places; those outside the month are empty. */
-export type Week = (DaySummary | undefined)[];
+type Week = (DaySummary | undefined)[];
 
 /** A month's days in weeks that start on `firstWeekday`, where 0 is Sunday. */
 export function calendarOf(diary: Diary, month: Month, now: Stamp, firstWeekday: number): Week[] {

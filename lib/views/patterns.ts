@@ -8,12 +8,12 @@ import { everyDayOf } from './days';
 import type { MonthSpending } from './month';
 import { sumOf } from './totals';
 
-export type Pattern = {
+type Pattern = {
   total: number;
   /** What has been spent so far, over the days so far. Unknown until one such day has come. */
   perDay?: number;
 };
-export type Patterns = Record<'alone' | 'withOthers' | 'weekend' | 'weekday', Pattern>;
+type Patterns = Record<'alone' | 'withOthers' | 'weekend' | 'weekday', Pattern>;
 
 const ALONE: DefaultTagId = 'alone';
 const OTHERS: DefaultTagId[] = ['friends', 'partner', 'family', 'coworkers'];

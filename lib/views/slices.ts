@@ -6,7 +6,7 @@ import { tagsIn } from '@/lib/diary/tags';
 import { sumOf } from './totals';
 
 /** Without a tag, it holds the records that have none in the group. */
-export type Slice = { tag: Tag | undefined; amount: number; percent: number };
+type Slice = { tag: Tag | undefined; amount: number; percent: number };
 
 /** My amount, shared evenly among the record's tags of one group, with the remainder on the first. */
 export function partsOf(record: DiaryRecord, groupTags: readonly Tag[]): Omit<Slice, 'percent'>[] {
