@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Services } from '@/lib/actions/services';
-import type { Result } from '@/lib/basics/result';
+import { success, type Result } from '@/lib/basics/result';
 import { openServices } from '@/lib/state/openServices';
 import { nodeDevice } from './nodeDevice';
 
@@ -15,7 +15,10 @@ export function orThrow<T>(result: Result<T>): T {
 export async function inTempFolder<T>(task: (services: Services, root: string) => Promise<T>): Promise<T> {
   const root = mkdtempSync(join(tmpdir(), 'spendroll-'));
   try {
-    return await task(orThrow(await openServices(nodeDevice(root))).services, root);
+    const { services } = orThrow(await openServices(nodeDevice(root)));
+    // Waits for the first launch's own save, which must not outlive the folder.
+    orThrow(await services.store.change(success));
+    return await task(services, root);
   } finally {
     rmSync(root, { recursive: true });
   }

@@ -13,7 +13,7 @@ import { eachWatched } from './watch';
 import { unpackEntry } from './zipReader';
 
 /** A checked diary, which is whole once the moves are made. No move lands on an existing file. */
-export type Unpacked = { diary: Diary; moves: { from: string; to: string }[] };
+type Unpacked = { diary: Diary; moves: { from: string; to: string }[] };
 
 export async function checkRoomToUnpack(disk: Disk, { manifest }: Backup): Promise<void> {
   const present = await imagePathsOn(disk);

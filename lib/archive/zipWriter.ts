@@ -1,7 +1,7 @@
 import { Zip, type ZipInputFile } from 'fflate';
 import type { ByteWriter } from '@/lib/ports/disk';
 
-export type ZipWriter = {
+type ZipWriter = {
   /** Stores a file uncompressed. The caller brings the CRC, which is slow to work out on a phone. */
   add(path: string, bytes: Uint8Array, crc: number): Promise<void>;
   addFolder(name: string): Promise<void>;
