@@ -3,7 +3,7 @@ import { crc32 } from 'node:zlib';
 import { success } from '@/lib/basics/result';
 import { blankEntry } from '@/lib/diary/entry/values';
 import { pathsOf } from '@/lib/diary/files';
-import { removeRecord } from '@/lib/diary/records';
+import { deleteRecord } from '@/lib/diary/plans/instalments';
 import { CACHE, documentFiles, phone, putDocument, readDocument } from '@/test/doubles/phone';
 import { NOW } from '@/test/support/clock';
 import { record, valueOf } from '@/test/support/diaries';
@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 const photoFiles = () => settle().then(() => documentFiles('photos/'));
 const remove = async (id) =>
-  valueOf(await changeWithUndo(services, (diary) => success(removeRecord(diary, id))));
+  valueOf(await changeWithUndo(services, (diary) => success(deleteRecord(diary, id))));
 
 async function saveWithPhoto(id) {
   const { result, release } = await takePhoto(services);

@@ -84,8 +84,3 @@ export function putPurchase(diary: Diary, purchase: Purchase): Diary {
   const old = findRecord(diary, purchase.record.id);
   return replaceRecords(diary, old ? [old] : [], [purchase]);
 }
-
-export function removeRecord(diary: Diary, id: string): Diary {
-  const record = findRecord(diary, id);
-  return record ? replaceRecords(diary, [record], []) : diary;
-}

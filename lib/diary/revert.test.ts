@@ -1,5 +1,6 @@
 import { diaryOf, photo, record, valueOf } from '@/test/support/diaries';
-import { allRecords, putPurchase, removeRecord } from './records';
+import { deleteRecord } from './plans/instalments';
+import { allRecords, putPurchase } from './records';
 import { revert } from './revert';
 import { addTag } from './tags';
 
@@ -20,8 +21,16 @@ test('a record comes back without the tags and stickers that were deleted meanwh
   const picture = photo('p', { placements: [{ id: 'x', stickerId: 'gone' }] });
   const tagged = diaryOf([record({ id: 'a', tagIds: ['cafe', 'trip'], photo: picture })]);
   const before = valueOf(addTag(tagged, { id: 'trip', group: 'context', name: 'Trip' }));
-  const after = removeRecord(before, 'a');
+  const after = deleteRecord(before, 'a');
   const [page] = revert({ ...after, tags: tagged.tags }, { before, after }).months;
   expect(page.records[0].tagIds).toEqual(['cafe']);
   expect(page.photos[0].placements).toEqual([]);
+});
+
+test('taking back an edit keeps a rating that was given since', () => {
+  const original = record({ id: 'a' });
+  const before = diaryOf([original]);
+  const after = putPurchase(before, { record: { ...original, amount: 9 } });
+  const rated = putPurchase(after, { record: { ...original, amount: 9, rating: 'satisfied' } });
+  expect(allRecords(revert(rated, { before, after }))).toMatchObject([{ amount: 4500, rating: 'satisfied' }]);
 });

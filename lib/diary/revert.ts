@@ -23,8 +23,22 @@ function madeSince(diary: Diary, { before, after }: Revision): DiaryRecord[] {
   return added.filter(({ id, parentId }) => parentId && byId(begun, parentId) && !byId(removed, id));
 }
 
+/** An item as it was, but for one field if that has been changed again since the revision. */
+function keepingLater<Item extends { id: string }>(
+  field: keyof Item,
+  item: Item,
+  revised: readonly Item[],
+  current: readonly Item[],
+): Item {
+  const latest = byId(current, item.id);
+  return latest && latest[field] !== byId(revised, item.id)?.[field]
+    ? { ...item, [field]: latest[field] }
+    : item;
+}
+
 /** An item that comes back must not make again what it has made since. */
-function keepingPace(diary: Diary, after: Diary, item: Recurring): Recurring {
+function keepingPace(diary: Diary, after: Diary, old: Recurring): Recurring {
+  const item = keepingLater('active', old, after.recurring, diary.recurring);
   const reached = byId(diary.recurring, item.id)?.lastGenerated;
   const hasMovedOn = reached && reached !== byId(after.recurring, item.id)?.lastGenerated;
   return hasMovedOn ? generatedThrough(item, reached) : item;
@@ -36,7 +50,7 @@ export function revert(diary: Diary, revision: Revision): Diary {
   const { removed, added } = recordDifference(before.months, after.months);
   const leaving = added.flatMap(({ id }) => findRecord(diary, id) ?? []);
   const returning = removed.map((record) => ({
-    record: withLivingTags(diary, record),
+    record: withLivingTags(diary, keepingLater('rating', record, added, leaving)),
     photo: withLivingStickers(diary, photoOf(before, record)),
   }));
   return {

@@ -5,15 +5,8 @@ import { counted } from '@/lib/basics/text';
 import { monthOf } from '@/lib/basics/time';
 import type { Revision } from '@/lib/diary/change';
 import { LIMITS } from '@/lib/diary/limits';
-import {
-  allRecords,
-  countRecords,
-  findRecord,
-  pageOf,
-  purchaseOf,
-  putPurchase,
-  removeRecord,
-} from '@/lib/diary/records';
+import { deleteRecord } from '@/lib/diary/plans/instalments';
+import { allRecords, countRecords, findRecord, pageOf, purchaseOf, putPurchase } from '@/lib/diary/records';
 import type { Diary } from '@/lib/diary/shape';
 import type { RecordStore } from '@/lib/ports/recordStore';
 import { templatesOf } from '@/lib/views/templates';
@@ -61,7 +54,7 @@ export function createQueuedStore(backing: Backing): RecordStore {
     templates: (now) => templatesOf(diary(), now),
     totals: (period) => totalsOf(store.list(period), diary().settings.defaultCurrency),
     save: (purchase) => store.change((current) => success(putPurchase(current, purchase))),
-    delete: (id) => store.change((current) => success(removeRecord(current, id))),
+    delete: (id) => store.change((current) => success(deleteRecord(current, id))),
     change: (change) => store.replaceAll(async (current) => change(current)),
     replaceAll: (prepare) =>
       enqueue(async () => {

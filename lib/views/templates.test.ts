@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { allRecords, putPurchase, removeRecord } from '@/lib/diary/records';
+import { deleteRecord } from '@/lib/diary/plans/instalments';
+import { allRecords, putPurchase } from '@/lib/diary/records';
 import { NOW } from '@/test/support/clock';
 import { diaryOf, photo, record } from '@/test/support/diaries';
 import { suggestionsFor, templateFrom, templatesOf } from './templates';
@@ -85,7 +86,7 @@ test('templates that follow saves, edits and deletions equal templates built afr
       let diary = diaryOf([]);
       let followed;
       for (const [fields, keeps] of steps) {
-        diary = keeps ? putPurchase(diary, { record: record(fields) }) : removeRecord(diary, fields.id);
+        diary = keeps ? putPurchase(diary, { record: record(fields) }) : deleteRecord(diary, fields.id);
         followed = templatesOf(diary, NOW);
       }
       expect(templatesOf(diaryOf([]), NOW)).toEqual([]);

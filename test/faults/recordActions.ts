@@ -50,6 +50,7 @@ function newForm({ services, dice, now }) {
 function factsOf({ fields, months, repeats, isEdit }, hasPhoto) {
   const key = keyOf(fields);
   return {
+    ...(!isEdit && forgetting(key)),
     [`${key} amount`]: fields.amount,
     [`${key} photo`]: hasPhoto || undefined,
     [`${key} date`]: months ? undefined : fields.occurredAt,

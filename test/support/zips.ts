@@ -1,6 +1,10 @@
-import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
+import { promisify } from 'node:util';
+import { crc32 } from 'node:zlib';
 import { unzipSync, zipSync } from 'fflate';
+import { fromBuffer } from 'yauzl';
 
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 export const jsonIn = (zip, path) => JSON.parse(Buffer.from(unzipSync(zip)[path]));
@@ -40,12 +44,19 @@ export function withDeclared(zip, path, field, value) {
   return copy;
 }
 
-const PYTHON_READER = `
-import hashlib, io, json, sys, zipfile
-archive = zipfile.ZipFile(io.BytesIO(sys.stdin.buffer.read()))
-print(json.dumps({name: hashlib.sha256(archive.read(name)).hexdigest() for name in archive.namelist()}))`;
-
-/** Each entry's hash as Python's zipfile reads it, which also checks every CRC. */
-export function readIndependently(zip) {
-  return JSON.parse(execFileSync('python3', ['-c', PYTHON_READER], { input: zip }));
+/** Each entry's hash as yauzl reads it. The app uses that library for nothing. */
+export async function readIndependently(zip) {
+  const archive = await promisify(fromBuffer)(zip, {});
+  const entries = [];
+  await once(
+    archive.on('entry', (entry) => entries.push(entry)),
+    'end',
+  );
+  const hashes = {};
+  for (const entry of entries) {
+    const bytes = await buffer(await promisify(archive.openReadStream).call(archive, entry));
+    expect(crc32(bytes)).toBe(entry.crc32);
+    hashes[entry.fileName] = sha256(bytes);
+  }
+  return hashes;
 }

@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 import { success } from '@/lib/basics/result';
 import { shiftDay } from '@/lib/basics/time';
 import { device } from '@/lib/device';
-import { allRecords, removeRecord } from '@/lib/diary/records';
+import { deleteRecord } from '@/lib/diary/plans/instalments';
+import { allRecords } from '@/lib/diary/records';
 import { openServices } from '@/lib/state/openServices';
 import { documentFiles, phone, resetPhone } from '@/test/doubles/phone';
 import { anyDiary } from '@/test/support/anyDiary';
@@ -52,7 +53,7 @@ test('an independent zip reader finds the files of the manifest, with the CRCs n
   await services.store.save({ record: record(), photo });
 
   const { path, manifest } = valueOf(await createBackup(services));
-  const { 'manifest.json': manifestHash, ...read } = readIndependently(documentBytes(path));
+  const { 'manifest.json': manifestHash, ...read } = await readIndependently(documentBytes(path));
   const paths = ['database.json', photo.filePath, photo.thumbnail.filePath, ...contents.files.keys()];
   const hashes = Object.fromEntries(paths.map((file) => [file, sha256(documentBytes(file))]));
   expect(read).toEqual({ ...hashes, 'photos/': sha256(''), 'stickers/': sha256('') });
@@ -71,7 +72,7 @@ test('a record deleted during a backup is in it with its photo, which leaves the
   const services = await startWith(contents);
   const [{ id }] = allRecords(contents.diary);
   async function sha256AfterDeleting(bytes) {
-    await changeDiary(services, (diary) => success(removeRecord(diary, id)));
+    await changeDiary(services, (diary) => success(deleteRecord(diary, id)));
     await settle();
     return sha256(bytes);
   }

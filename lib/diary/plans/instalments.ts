@@ -16,7 +16,7 @@ export function withInstalment(
 }
 
 /** Deletes a record. For a payment that is the whole plan, or this one, by which the total and share drop. */
-export function deleteRecord(diary: Diary, id: string, reach: 'thisOne' | 'wholePlan'): Diary {
+export function deleteRecord(diary: Diary, id: string, reach: 'thisOne' | 'wholePlan' = 'thisOne'): Diary {
   const record = findRecord(diary, id);
   if (!record) return diary;
   const instalment = instalmentOf(diary, record);
