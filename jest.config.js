@@ -6,6 +6,7 @@ const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/$1',
   '^expo-(crypto|document-picker|file-system|haptics|image-manipulator|image-picker|localization|media-library|sharing)$':
     double('expo-$1'),
+  '^expo-file-system/legacy$': double('expo-file-system-legacy'),
   '^@react-native-community/datetimepicker$': double('datetimepicker'),
 };
 

@@ -33,10 +33,7 @@ export function nodeDisk(root: string): Disk {
 
   return {
     size: async (path) => fs.statSync(at(path), { throwIfNoEntry: false })?.size ?? null,
-    async list(folder) {
-      const entries = fs.existsSync(at(folder)) ? fs.readdirSync(at(folder), { withFileTypes: true }) : [];
-      return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
-    },
+    list: async (folder) => (fs.existsSync(at(folder)) ? fs.readdirSync(at(folder)) : []),
     readText: async (path) => fs.readFileSync(at(path), 'utf8'),
     readBytes: async (path) => fs.readFileSync(at(path)),
     async openReader(path) {

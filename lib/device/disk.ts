@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { NoSpaceError } from '@/lib/basics/faults';
 import type { Disk } from '@/lib/ports/disk';
 import { freeBytes, withRoomFor } from './space';
@@ -35,8 +36,8 @@ export const disk: Disk = {
   },
   async list(path) {
     const folder = new Directory(Paths.document, path);
-    if (!folder.exists) return [];
-    return folder.list().flatMap((entry) => (entry instanceof File ? entry.name : []));
+    // Directory.list() would block the screen while it makes an object for each of years of photos.
+    return folder.exists ? readDirectoryAsync(folder.uri) : [];
   },
   readText: async (path) => fileAt(path).text(),
   readBytes: async (path) => fileAt(path).bytes(),

@@ -70,11 +70,7 @@ async function move(from: string, to: string): Promise<void> {
 }
 
 async function list(path: string): Promise<string[]> {
-  const names: string[] = [];
-  for await (const entry of (await folderAt(path.split('/'), false)).values()) {
-    if (entry.kind === 'file') names.push(entry.name);
-  }
-  return names;
+  return Array.fromAsync((await folderAt(path.split('/'), false)).keys());
 }
 
 export const disk: Disk = {

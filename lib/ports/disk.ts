@@ -21,7 +21,7 @@ export type FileAddress = { uri: string; release(): void };
 export type Disk = {
   /** Null when there is no such file. */
   size(path: string): Promise<number | null>;
-  /** The names of the files directly in a folder ("" is the top); none when it is missing. */
+  /** The names of all that lies directly in a folder ("" is the top); none when it is missing. */
   list(folder: string): Promise<string[]>;
   readText(path: string): Promise<string>;
   readBytes(path: string): Promise<Uint8Array>;

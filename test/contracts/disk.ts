@@ -58,12 +58,12 @@ export const DISK_CASES = [
     },
   },
   {
-    name: 'lists files but not folders, and removes both',
-    expected: [['top'], ['inner'], [], []],
+    name: 'lists files and folders, and removes both',
+    expected: [['folder', 'top'], ['inner'], [], []],
     async run(disk) {
       await disk.write('top', []);
       await disk.write('folder/inner', []);
-      const listed = [await disk.list(''), await disk.list('folder')];
+      const listed = [(await disk.list('')).sort(), await disk.list('folder')];
       await disk.remove('top');
       await disk.remove('folder');
       return [...listed, await disk.list(''), await disk.list('folder')];
