@@ -3,6 +3,8 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { Question } from '@/components/kit/Question';
 import type { ClosingWrite } from '@/hooks/useClosingWrite';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { useBrowserLeave } from './useBrowserLeave';
 
 type Props = {
   subject: 'record' | 'item';
@@ -21,6 +23,8 @@ export function LeaveGuard({ subject, hasUnsavedEdit, isSaving, phase }: Props):
     if (phase() === 'finished') leave();
     else if (phase() === 'open' && hasUnsavedEdit) setDeparture({ leave });
   });
+
+  useBrowserLeave(useStableCallback(() => hasUnsavedEdit && navigation.isFocused()));
 
   if (!departure) return null;
   const close = (): void => setDeparture(undefined);

@@ -8,6 +8,7 @@ import { useMoneyStyle, useServices } from '../useDiary';
 import { announce } from '../useNotice';
 import { useStableCallback } from '../useStableCallback';
 import { confirmSaved } from './confirmSaved';
+import { useEditKeptWhileAway } from './useEditKeptWhileAway';
 import { useEntryForm, type EntryForm } from './useEntryForm';
 import { useEntryPhoto, type EntryPhoto } from './useEntryPhoto';
 import type { EntryStart } from './useEntryStart';
@@ -49,6 +50,7 @@ export function useEntry(start: EntryStart): Entry {
   const hasUnsavedEdit =
     form.values.isEdit &&
     (!!photo.previewUri || JSON.stringify(checkEntry(form.values, separators)) !== untouched);
+  useEditKeptWhileAway(hasUnsavedEdit, form);
 
   const remove = useStableCallback((removal: Change) => void form.finishWith(() => writeRemoval(removal)));
   return { form, photo, hasUnsavedEdit, remove };

@@ -4,7 +4,7 @@ import { useHandOff } from '@/lib/state/handOff';
 import { useServices } from '../useDiary';
 import { useStableCallback } from '../useStableCallback';
 
-/** Brings back, with its photo, an entry whose app was stopped behind the camera or the picker. */
+/** Brings back, with its photo, an entry whose app was stopped while it was out of sight. */
 export function useInterruptedEntry(): void {
   const { device, drafts } = useServices();
   const pathname = usePathname();
@@ -12,13 +12,16 @@ export function useInterruptedEntry(): void {
   const bringBack = useStableCallback(async (isLaunch: boolean) => {
     const draft = drafts.all().find(({ awaiting }) => awaiting);
     const image = await device.picker.pendingImage();
-    if (!image && !isLaunch) return;
-    if (!image && !draft) return device.picker.clearLeftovers();
+    // An image that no entry waits for was picked as a sticker.
+    const source = draft?.awaiting === 'return' ? undefined : draft?.awaiting;
+    const photo = image && source && { image, source };
+    if (!photo && !isLaunch) return;
+    if (!draft) return device.picker.clearLeftovers();
 
-    useHandOff.setState({ photo: image && { image, source: draft?.awaiting ?? 'camera' } });
+    useHandOff.setState({ photo });
     if (/^\/(entry|record)/.test(pathname)) return;
-    if (draft?.values.isEdit) router.push({ pathname: '/record/[id]', params: { id: draft.values.id } });
-    else router.push({ pathname: '/entry', params: { draft: draft?.values.id } });
+    if (draft.values.isEdit) router.push({ pathname: '/record/[id]', params: { id: draft.values.id } });
+    else router.push({ pathname: '/entry', params: { draft: draft.values.id } });
   });
 
   useEffect(() => {

@@ -181,3 +181,17 @@ test('at 360×640 every key, the amount and Save stay in reach, also with the me
   for (const key of [...'0123456789', '000', 'Backspace', 'Save'])
     await expect(app.button(key)).toBeInViewport({ ratio: 1 });
 });
+
+test('the browser’s Back asks before a changed edit is left', async ({ app, page }) => {
+  await app.open();
+  await app.addRecord({ amount: '4500' });
+  await app.tap(app.rows());
+  await app.keys('9');
+  await page.evaluate(() => history.back());
+  await app.tap('Keep editing');
+  await expect(app.field('Amount')).toHaveValue('₩9');
+  await page.evaluate(() => history.back());
+  await app.tap('Discard');
+  await app.entryClosed();
+  await expect(app.button('café, ₩4,500')).toBeVisible();
+});

@@ -7,8 +7,10 @@ import {
   field,
   keys,
   launch,
+  leaveApp,
   pass,
   relaunch,
+  returnToForeground,
   savedRecords,
   screen,
   tag,
@@ -78,6 +80,31 @@ test('so does an edit', async () => {
   await tap('Save');
   expect(savedRecords()).toMatchObject([{ id: 'a', amount: 4800 }]);
   expect(savedRecords()[0].photoId !== undefined).toBe(Platform.OS === 'android');
+});
+
+describe('a changed edit, when the app is out of sight,', () => {
+  beforeEach(async () => {
+    installDiary(diaryOf([record({ name: 'Latte' })]));
+    await launch();
+    await tap('Latte');
+    await keys('4800');
+    await leaveApp();
+  });
+
+  test('comes back after a kill, and takes no image that was picked as a sticker', async () => {
+    phone.pendingPick = {};
+    await relaunch();
+    expect(field('Amount')).toHaveDisplayValue('₩4,800');
+    expect(screen.queryByLabelText('Enlarge photo')).toBeNull();
+  });
+
+  test('does not come back once it has been discarded', async () => {
+    await returnToForeground();
+    await tap('Close');
+    await tap('Discard');
+    await relaunch();
+    expect(screen).toHavePathname('/');
+  });
 });
 
 test('cancelling the camera lands in the entry, and leaves no draft', async () => {

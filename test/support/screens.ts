@@ -76,9 +76,12 @@ export async function pickDate(label, date) {
   await act(async () => onValueChange({}, date));
 }
 
-export async function returnToForeground() {
+async function setAppState(state) {
   const { calls, results } = jest.mocked(AppState.addEventListener).mock;
   const listening = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
-  await act(async () => listening.forEach(([, listener]) => listener('active')));
+  await act(async () => listening.forEach(([, listener]) => listener(state)));
   await pass();
 }
+
+export const leaveApp = () => setAppState('background');
+export const returnToForeground = () => setAppState('active');

@@ -3,8 +3,8 @@ import { withLivingStickers, withLivingTags } from '../references';
 import type { Diary, PhotoSource } from '../shape';
 import type { EntryValues } from './values';
 
-/** An unfinished entry. `awaiting` says that the camera or the picker was open over it. */
-export type Draft = { values: EntryValues; awaiting?: PhotoSource };
+/** An unfinished entry. With `awaiting` it was open behind the camera, the picker or another app. */
+export type Draft = { values: EntryValues; awaiting?: PhotoSource | 'return' };
 
 /** False for a draft that was saved just before the app stopped, and for an edit that was left. */
 export function isUnfinished(diary: Diary, { values, awaiting }: Draft): boolean {
