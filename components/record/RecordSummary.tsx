@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CardTap } from '@/components/kit/CardTap';
 import { Copy } from '@/components/kit/Copy';
-import { Tap } from '@/components/kit/Tap';
 import { Thumbnail } from '@/components/photo/Thumbnail';
 import { useDiaryPart, useTags } from '@/hooks/useDiary';
 import type { DiaryRecord, Photo } from '@/lib/diary/shape';
 import { GAP, TIGHT_TEXT_SCALE } from '@/lib/look/metrics';
 import { recordMark } from '@/lib/views/recordMark';
-import { tagNames, titleOf, UNTAGGED } from '@/lib/views/titles';
+import { tagNames, UNTAGGED } from '@/lib/views/titles';
 import { TagLine } from './TagLine';
 
 const LONG_FIGURE = 12;
@@ -34,19 +34,23 @@ export function RecordSummary({
   labelPrefix = '',
   onPress,
 }: Props): ReactNode {
-  const tags = useTags();
-  const names = tagNames(tags, record.tagIds);
-  const chips = names.length > 0 ? names : [UNTAGGED];
+  const names = tagNames(useTags(), record.tagIds);
+  // A record without a name goes by its first tag.
+  const [title, ...chips] = [record.name ?? [], names.length > 0 ? names : UNTAGGED].flat();
   const allMarks = [useDiaryPart((diary) => recordMark(diary, record)) ?? [], marks].flat();
-  const spoken = [titleOf(tags, record), figure, note, ...allMarks, ...(record.name ? chips : [])];
+  const spoken = [title, ...allMarks, ...chips, figure, note];
   return (
-    <Tap aria-label={labelPrefix + spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+    <CardTap
+      aria-label={labelPrefix + spoken.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
       <Thumbnail photo={photo} tagIds={record.tagIds} size={56} />
       <View style={styles.words}>
         <Copy variant="strong" numberOfLines={1}>
-          {record.name ?? chips[0]}
+          {title}
         </Copy>
-        <TagLine names={chips} marks={allMarks} />
+        {allMarks.length + chips.length > 0 && <TagLine names={chips} marks={allMarks} />}
       </View>
       <View style={styles.figures}>
         <Copy
@@ -62,7 +66,7 @@ export function RecordSummary({
           </Copy>
         )}
       </View>
-    </Tap>
+    </CardTap>
   );
 }
 

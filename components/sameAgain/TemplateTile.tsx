@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { TapProps } from '@/components/kit/Tap';
 import { useShowMoney, useTags } from '@/hooks/useDiary';
-import { counted } from '@/lib/basics/text';
 import type { Template } from '@/lib/diary/shape';
 import { distinction, titleOf } from '@/lib/views/titles';
 import { Tile } from './Tile';
@@ -17,14 +16,15 @@ export function TemplateTile({ template: { last, count, photo }, among, ...rest 
     among.map((other) => other.last),
   );
   const details = [useShowMoney()(last), ownTags].filter(Boolean);
-  const spoken = [title, ...details, counted(count, 'time'), ...(rest.isChosen ? ['chosen'] : [])];
+  const times = `×${count}`;
+  const spoken = [title, times, ...details, ...(rest.isChosen ? ['chosen'] : [])];
   return (
     <Tile
       aria-label={`Same again: ${spoken.join(', ')}`}
       photo={photo}
       tagIds={last.tagIds}
       title={title}
-      suffix={`×${count}`}
+      suffix={times}
       detail={details.join(' · ')}
       {...rest}
     />

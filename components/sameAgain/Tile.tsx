@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { CardTap } from '@/components/kit/CardTap';
 import { Copy } from '@/components/kit/Copy';
-import { Tap, type TapProps } from '@/components/kit/Tap';
+import type { TapProps } from '@/components/kit/Tap';
 import { Thumbnail } from '@/components/photo/Thumbnail';
 import { themedStyles } from '@/hooks/useColors';
 import type { Photo } from '@/lib/diary/shape';
@@ -22,7 +23,7 @@ export function Tile({ photo, tagIds, title, suffix, detail, isChosen, style, ..
   const styles = useStyles();
   const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: TIGHT_TEXT_SCALE, selectable: false };
   return (
-    <Tap style={[styles.tile, isChosen && styles.chosen, style]} {...rest}>
+    <CardTap style={[styles.tile, isChosen && styles.chosen, style]} {...rest}>
       <Thumbnail photo={photo} tagIds={tagIds} size={40} />
       <View style={styles.words}>
         <View style={styles.firstLine}>
@@ -39,7 +40,7 @@ export function Tile({ photo, tagIds, title, suffix, detail, isChosen, style, ..
           {detail}
         </Copy>
       </View>
-    </Tap>
+    </CardTap>
   );
 }
 

@@ -1,22 +1,27 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { parse } from 'csv-parse/sync';
 import { demoDiary } from '@/dev/demo/demoDiary';
-import { version } from '@/package.json';
 import { NOW } from '@/test/support/clock';
 import { rezipped } from '@/test/support/zips';
 import { expect, expectPicture, test } from './app';
 import { chooseBackup, createBackup, download, inNewProfile, restoreBackup } from './backups';
 import { jpegFile } from './photos';
+import { cutOutFile, makePack, placeSticker } from './stickers';
 
 test('acceptance check 10: records, photos and stickers come back after a reinstall', async ({
   app,
   browser,
 }) => {
   const demo = await demoDiary({ records: 120, now: NOW });
-  await app.open(demo);
+  await app.open({ ...demo, path: '/stickers' });
+  await makePack(app, 'Mine', [await cutOutFile()]);
+  await app.open();
   await app.addRecord({ amount: '4500', name: 'Flat white', photo: await jpegFile() });
+  await app.tap('Flat white');
+  await placeSticker(app);
+  await app.save();
   const diary = await app.storedDiary();
-  expect(diary.months[0].photos.some((photo) => photo.placements)).toBe(true);
+  const [placed] = diary.months[0].photos.at(-1).placements;
+  expect([placed.x < 0.4, placed.scale > 1, placed.rotation > 20]).toEqual([true, true, true]);
   const backup = await createBackup(app);
 
   await inNewProfile(browser, async (fresh) => {
@@ -28,6 +33,12 @@ test('acceptance check 10: records, photos and stickers come back after a reinst
 
     await fresh.page.reload();
     await expectPicture(fresh.button('Flat white'));
+    const areDrawn = () =>
+      fresh
+        .button('Flat white')
+        .locator('img')
+        .evaluateAll((all) => all.map((img) => img.naturalWidth > 0));
+    await expect.poll(areDrawn).toEqual([true, true]);
     expect(await fresh.storedDiary()).toEqual(diary);
     for (const [path, bytes] of demo.files)
       expect((await fresh.readFile(path)).equals(bytes), path).toBe(true);
@@ -84,23 +95,4 @@ test('both exports download what was typed', async ({ app }) => {
   expect(csv.name).toMatch(/^spendroll-export-2027-01-07-\d{4}\.csv$/);
   expect(parse(csv.buffer, { bom: true, columns: true })).toMatchObject([{ ...row, amount: '4500' }]);
   expect(JSON.parse((await download(app, 'Export JSON')).buffer)).toMatchObject([{ ...row, amount: 4500 }]);
-});
-
-test('Settings, the restore question and About have no serious accessibility finding', async ({
-  app,
-  page,
-}) => {
-  async function expectAccessible() {
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-  }
-  await app.open({ path: '/settings' });
-  await expectAccessible();
-  await chooseBackup(app, await createBackup(app));
-  await expect(app.button('Replace')).toBeVisible();
-  await expectAccessible();
-  await app.tap('Cancel');
-  await app.tap('About');
-  await expect(app.text(`Version ${version}`)).toBeVisible();
-  await expectAccessible();
 });

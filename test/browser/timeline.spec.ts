@@ -12,10 +12,13 @@ test.beforeEach(async ({ app, page }) => {
 });
 
 test('the Timeline keeps its place through an edit', async ({ app, page }) => {
-  const rowInView = () =>
-    app.rows().evaluateAll((rows) => rows.findIndex((row) => row.getBoundingClientRect().top > 200));
-  await expect.poll(rowInView).toBeGreaterThan(0);
-  await app.tap(app.rows().nth(await rowInView()));
+  // The element itself, since its index changes while rows above it are still being mounted.
+  const rowInView = await page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid="record-row"]')].find(
+      (row) => Math.abs(row.getBoundingClientRect().top - 300) < 100,
+    ),
+  );
+  await app.tap(rowInView);
   await app.keys('777');
   await app.save();
   await expect(app.rows().filter({ hasText: '777' })).toBeInViewport();
@@ -31,6 +34,6 @@ for (const day of ['2027-01-07', '2026-02-03', '2027-06-01']) {
     await page.getByLabel('Date', { exact: true }).fill(day);
     await app.tap('Done');
     await app.save();
-    await expect(app.button('meal, ₩31,415')).toBeInViewport({ ratio: 1 });
+    await expect(app.rows().filter({ hasText: '₩31,415' })).toBeInViewport({ ratio: 1 });
   });
 }

@@ -166,7 +166,7 @@ test('a tag made in place is chosen, and name, memo, date and time are saved', a
   expect(savedRecords()).toMatchObject([
     { name: 'Tea', memo: 'With milk', occurredAt: '2026-12-24T18:45:00+09:00' },
   ]);
-  expect(button('Tea, ₩900, Trip')).toBeVisible();
+  expect(button('Tea, Trip, ₩900')).toBeVisible();
 });
 
 test('an entry opens in the default currency, with one used this week a tap away', async () => {
@@ -197,7 +197,7 @@ describe('an edit', () => {
     await tap('Save');
     expect(savedRecords()).toMatchObject([{ amount: 4800 }]);
     await tap('Undo');
-    expect(button('Latte, ₩4,500')).toBeVisible();
+    expect(button('Latte, café, ₩4,500')).toBeVisible();
   });
 
   test('asks before it is left, but only if it has changed', async () => {
@@ -209,7 +209,7 @@ describe('an edit', () => {
     expect(field('Amount')).toHaveDisplayValue('₩1');
     await tap('Close');
     await tap('Discard');
-    expect(button('Latte, ₩4,500')).toBeVisible();
+    expect(button('Latte, café, ₩4,500')).toBeVisible();
   });
 
   test('asks before deleting, and the deletion can be undone', async () => {

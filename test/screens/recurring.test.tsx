@@ -42,7 +42,7 @@ describe('missing instances are made', () => {
   test('at launch, once', async () => {
     installDiary(rent('2026-11-05'));
     await launch();
-    expect(button('Rent, ₩500,000, Monthly')).toBeVisible();
+    expect(button('Rent, Monthly, home, ₩500,000')).toBeVisible();
     await relaunch();
     expect(savedDays()).toEqual(['2026-11-05', '2026-12-05', '2027-01-05']);
   });

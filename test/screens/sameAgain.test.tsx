@@ -36,7 +36,7 @@ test('acceptance check 6: same again', async () => {
 
   await keys('4800');
   await tap('Save');
-  expect(button('Same again: Latte, ₩4,800, 3 times')).toBeVisible();
+  expect(button('Same again: Latte, ×3, ₩4,800')).toBeVisible();
 });
 
 test('the sheet prefills, and tapping the chosen tile takes that back', async () => {
@@ -90,7 +90,7 @@ describe('after one latte', () => {
     await tap('Latte');
     await tap('Same again');
     await tap('Save');
-    expect(button('Same again: Latte, ₩4,500, 2 times')).toBeVisible();
+    expect(button('Same again: Latte, ×2, ₩4,500')).toBeVisible();
   });
 
   test('a line says how templates come about, and typing the name suggests it with its tags', async () => {
@@ -113,7 +113,7 @@ test('scheduled records are marked, and later days folded', async () => {
     ]),
   );
   await launch();
-  expect(button('Dinner, ₩4,500, Scheduled')).toBeVisible();
+  expect(button('Dinner, Scheduled, café, ₩4,500')).toBeVisible();
   expect(screen.getByTestId('day-2027-01-07')).toHaveTextContent(/includes scheduled/);
   expect(screen.queryByText('Concert')).toBeNull();
   await tap('Scheduled (1)');

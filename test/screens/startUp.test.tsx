@@ -66,7 +66,7 @@ describe('while a long diary’s older months are being read', () => {
     expect(button('Save')).toBeVisible();
     expect(screen.queryByLabelText(/^Same again/)).toBeNull();
     await readOn();
-    expect(button('Same again: café')).toHaveAccessibleName(/1,200 times/);
+    expect(button('Same again: café')).toHaveAccessibleName(/×1200/);
   });
 
   test('the other tabs and the albums wait, and then count every record', async () => {
@@ -80,7 +80,7 @@ describe('while a long diary’s older months are being read', () => {
     await tap(tab('Spending'));
     expect(button('café, 1,202 records')).toBeVisible();
     await tap(tab('Spending'));
-    expect(button('Same again: café')).toHaveAccessibleName(/1,200 times/);
+    expect(button('Same again: café')).toHaveAccessibleName(/×1200/);
   });
 
   test('a link to an old record waits, and does not say that it is gone', async () => {
