@@ -56,7 +56,10 @@ export function nodeDisk(root: string): Disk {
       }
     },
     openWriter,
-    move: async (from, to) => withRoom(() => fs.renameSync(at(from), withParents(to))),
+    async move(from, to) {
+      fs.rmSync(at(to), { force: true });
+      withRoom(() => fs.renameSync(at(from), withParents(to)));
+    },
     remove: async (path) => fs.rmSync(at(path), { recursive: true, force: true }),
     async freeSpace() {
       const { bavail, bsize } = fs.statfsSync(root);
