@@ -65,6 +65,10 @@ export function daysIn(month: Month): number {
   return dayOfMonth(shiftDay(`${shiftMonth(month, 1)}-01`, -1));
 }
 
+export function everyDayOf(month: Month): Day[] {
+  return Array.from({ length: daysIn(month) }, (_, index) => `${month}-${twoDigits(index + 1)}`);
+}
+
 /** That day of the month, or the last day of a shorter month. */
 export function clampedDay(month: Month, day: number): Day {
   return `${month}-${twoDigits(Math.min(day, daysIn(month)))}`;

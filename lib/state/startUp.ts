@@ -4,6 +4,7 @@ import { failureFrom } from '@/lib/basics/faults';
 import { dayOf, stampOf } from '@/lib/basics/time';
 import { device } from '@/lib/device';
 import type { Condition } from '@/lib/ports/recordStore';
+import { albumsOf } from '@/lib/views/albums';
 import { habitsOf } from '@/lib/views/habits';
 import { reachesPastLastWeek } from '@/lib/views/recent';
 import { publish } from './live';
@@ -27,8 +28,9 @@ async function showPart(services: Services): Promise<void> {
     enter({ phase: 'partlyRead' });
   }
   await new Promise((resolve) => setTimeout(resolve, 0));
-  // Indexed as it comes, or the first templates would hold up the keypad.
+  // These read every record. Done part by part, they never hold up a tap.
   habitsOf(newest);
+  albumsOf(newest);
 }
 
 /** Opens the diary once, however often it is called; after a failure it tries again. */

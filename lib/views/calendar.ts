@@ -1,6 +1,6 @@
-import { weekdayOf, type Month, type Stamp } from '@/lib/basics/time';
+import { everyDayOf, weekdayOf, type Month, type Stamp } from '@/lib/basics/time';
 import type { Diary } from '@/lib/diary/shape';
-import { everyDayOf, summaryOf, type DaySummary } from './days';
+import { summaryOf, type DaySummary } from './days';
 
 /** Seven places; those outside the month are empty. */
 type Week = (DaySummary | undefined)[];

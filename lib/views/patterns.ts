@@ -1,10 +1,9 @@
 import { cached } from '@/lib/basics/cached';
 import { grouped } from '@/lib/basics/grouped';
-import { dayOf, weekdayOf, type Day, type Stamp } from '@/lib/basics/time';
+import { dayOf, everyDayOf, weekdayOf, type Day, type Stamp } from '@/lib/basics/time';
 import type { DefaultTagId } from '@/lib/diary/defaultTags';
 import { isScheduled } from '@/lib/diary/records';
 import type { DiaryRecord } from '@/lib/diary/shape';
-import { everyDayOf } from './days';
 import type { MonthSpending } from './month';
 import { sumOf } from './totals';
 
@@ -25,13 +24,15 @@ function companyOf({ tagIds }: DiaryRecord): keyof Patterns | undefined {
 
 const partOfWeek = (day: Day): keyof Patterns => ([0, 6].includes(weekdayOf(day)) ? 'weekend' : 'weekday');
 
-const byPattern = cached(
-  (records: readonly DiaryRecord[]) =>
-    new Map([
-      ...grouped(records, companyOf),
-      ...grouped(records, (record) => partOfWeek(dayOf(record.occurredAt))),
-    ]),
-);
+const byPattern = cached((records: readonly DiaryRecord[]) => {
+  const groups = grouped(records, companyOf);
+  // A day at a time, since a weekday costs a Date.
+  for (const [day, own] of grouped(records, (record) => dayOf(record.occurredAt))) {
+    const part = partOfWeek(day);
+    groups.set(part, (groups.get(part) ?? []).concat(own));
+  }
+  return groups;
+});
 
 export function patternsOf({ month, records }: MonthSpending, now: Stamp): Patterns {
   const today = dayOf(now);

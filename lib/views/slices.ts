@@ -11,8 +11,8 @@ type Slice = { tag: Tag | undefined; amount: number; percent: number };
 /** My amount, shared evenly among the record's tags of one group, with the remainder on the first. */
 export function partsOf(record: DiaryRecord, groupTags: readonly Tag[]): Omit<Slice, 'percent'>[] {
   const own = groupTags.filter((tag) => record.tagIds.includes(tag.id));
-  const amounts = divideEvenly(myAmount(record), Math.max(own.length, 1));
-  return amounts.map((amount, index) => ({ tag: own[index], amount }));
+  if (own.length < 2) return [{ tag: own[0], amount: myAmount(record) }];
+  return divideEvenly(myAmount(record), own.length).map((amount, index) => ({ tag: own[index], amount }));
 }
 
 /** Whole percentages that add up to 100: those that lost most by rounding down get the rest. */

@@ -33,8 +33,11 @@ function topTemplates(
     const needed = top[most - 1]?.count ?? minCount;
     const standing = habit.members.length >= needed && standingOf(habit, now);
     if (!standing || standing.count < needed) continue;
-    top.push(standing);
-    top.sort((a, b) => b.count - a.count || latestFirst(a.last, b.last)).splice(most);
+    const ahead = top.findLastIndex(
+      ({ count, last }) => (standing.count - count || latestFirst(last, standing.last)) <= 0,
+    );
+    top.splice(ahead + 1, 0, standing);
+    top.splice(most);
   }
   return top.map((standing) => toTemplate(diary, standing));
 }

@@ -1,3 +1,4 @@
+import { cached } from '@/lib/basics/cached';
 import { dayOf, monthOf, type Day, type Stamp } from '@/lib/basics/time';
 import type { Diary, DiaryRecord } from '@/lib/diary/shape';
 import { daysOf, recordsOn, summaryOf, type DaySummary } from './days';
@@ -22,19 +23,19 @@ export type TimelineExtent = {
   through?: Day;
 };
 
+const recordLines = cached((records: readonly DiaryRecord[]) =>
+  records.map((record, index): RecordLine => ({
+    kind: 'record',
+    key: record.id,
+    record,
+    isFirst: index === 0,
+    isLast: index === records.length - 1,
+  })),
+);
+
 /** A day's heading and its records. */
 export function dayLines(diary: Diary, day: Day, now: Stamp): (DayLine | RecordLine)[] {
-  const records = recordsOn(diary, day);
-  return [
-    { kind: 'day', key: day, ...summaryOf(diary, day, now) },
-    ...records.map((record, index): RecordLine => ({
-      kind: 'record',
-      key: record.id,
-      record,
-      isFirst: index === 0,
-      isLast: index === records.length - 1,
-    })),
-  ];
+  return [{ kind: 'day', key: day, ...summaryOf(diary, day, now) }, ...recordLines(recordsOn(diary, day))];
 }
 
 function scheduledLines(diary: Diary, now: Stamp, isOpen: boolean): TimelineLine[] {
