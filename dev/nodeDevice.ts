@@ -35,6 +35,7 @@ export function nodeDisk(root: string): Disk {
     size: async (path) => fs.statSync(at(path), { throwIfNoEntry: false })?.size ?? null,
     list: async (folder) => (fs.existsSync(at(folder)) ? fs.readdirSync(at(folder)) : []),
     readText: async (path) => fs.readFileSync(at(path), 'utf8'),
+    readTextInPieces: async (path, take) => take(fs.readFileSync(at(path), 'utf8')),
     readBytes: async (path) => fs.readFileSync(at(path)),
     async openReader(path) {
       const file = fs.openSync(at(path), 'r');

@@ -40,6 +40,8 @@ export const disk: Disk = {
     return folder.exists ? readDirectoryAsync(folder.uri) : [];
   },
   readText: async (path) => fileAt(path).text(),
+  // In one piece, since only a whole file is decoded natively.
+  readTextInPieces: (path, take) => disk.readText(path).then(take),
   readBytes: async (path) => fileAt(path).bytes(),
   async openReader(path) {
     const handle = fileAt(path).open(FileMode.ReadOnly);

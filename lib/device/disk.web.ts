@@ -73,10 +73,16 @@ async function list(path: string): Promise<string[]> {
   return Array.fromAsync((await folderAt(path.split('/'), false)).keys());
 }
 
+async function readTextInPieces(path: string, take: (piece: string) => Promise<void>): Promise<void> {
+  const text = (await fileAt(path)).stream().pipeThrough(new TextDecoderStream());
+  await text.pipeTo(new WritableStream({ write: take }));
+}
+
 export const disk: Disk = {
   size: (path) => fileAt(path).then((file) => file.size, ifMissing(null)),
   list: (path) => list(path).catch(ifMissing([])),
   readText: async (path) => (await fileAt(path)).text(),
+  readTextInPieces,
   readBytes: async (path) => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
   openReader: async (path) => blobReader(await fileAt(path)),
   write: (path, chunks) => write(path, chunks).catch(rethrowQuota),

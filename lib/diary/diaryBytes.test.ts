@@ -1,5 +1,6 @@
-import { diaryOf, photo, record } from '@/test/support/diaries';
-import { adoptBytes, diaryChunks } from './diaryBytes';
+import * as fc from 'fast-check';
+import { diaryOf, longDiary, photo, record } from '@/test/support/diaries';
+import { adoptBytes, diaryChunks, diarySplitter } from './diaryBytes';
 import { putPurchase } from './records';
 
 const diary = diaryOf([
@@ -30,4 +31,20 @@ test.each([
   const opened = JSON.parse(text);
   adoptBytes(opened, Buffer.from(text));
   expect(JSON.parse(fileOf(opened))).toEqual(diary);
+});
+
+test('text that comes in pieces of any size is cut into documents that hold every month once', () => {
+  const long = longDiary();
+  const text = String(fileOf(long));
+  const holdsEveryMonth = (first, size) => {
+    const splitter = diarySplitter();
+    const parts = [...splitter.partsWith(text.slice(0, first))];
+    for (let at = first; at < text.length; at += size)
+      parts.push(...splitter.partsWith(text.slice(at, at + size)));
+    const months = [...parts, splitter.lastPart()].flatMap((part) => JSON.parse(part).months);
+    return parts.length > 1 && JSON.stringify(months) === JSON.stringify(long.months);
+  };
+  fc.assert(fc.property(fc.nat(6000), fc.integer({ min: 50_000, max: 3_000_000 }), holdsEveryMonth), {
+    numRuns: 15,
+  });
 });

@@ -29,17 +29,33 @@ export function diaryChunks({ months, ...head }: Diary): Uint8Array[] {
   return [opening, ...lines, ENDING];
 }
 
-/** The text as documents of the same head and about `length` of months each; in any other layout, as one. */
-export function* diaryParts(text: string, length: number): Generator<string> {
-  const head = text.slice(0, text.indexOf('\n') + 1);
-  let start = head.length;
-  let end = head.endsWith(BEFORE_MONTHS) ? text.indexOf(',\n', start + length) : -1;
-  while (end >= 0) {
-    yield head + text.slice(start, end) + AFTER_MONTHS;
-    start = end + 2;
-    end = text.indexOf(',\n', start + length);
-  }
-  yield head + text.slice(start);
+/** In characters: a month or two for the first screen, then as much as a tap would not notice. */
+const FIRST_PART = 250_000;
+const LATER_PART = 1_000_000;
+
+type Splitter = { partsWith(piece: string): Generator<string>; lastPart(): string };
+
+/** Cuts the file's text into documents of the same head and some months each. Another layout stays in one. */
+export function diarySplitter(): Splitter {
+  let head = '';
+  let rest = '';
+  let length = FIRST_PART;
+  return {
+    *partsWith(piece) {
+      rest += piece;
+      let start = head ? 0 : rest.indexOf('\n') + 1;
+      head ||= rest.slice(0, start);
+      while (head.endsWith(BEFORE_MONTHS)) {
+        const end = rest.indexOf(',\n', start + length);
+        if (end < 0) break;
+        yield head + rest.slice(start, end) + AFTER_MONTHS;
+        start = end + 2;
+        length = LATER_PART;
+      }
+      rest = rest.slice(start);
+    },
+    lastPart: () => head + rest,
+  };
 }
 
 function startsWith(bytes: Uint8Array, start: Uint8Array): boolean {

@@ -24,6 +24,8 @@ export type Disk = {
   /** The names of all that lies directly in a folder ("" is the top); none when it is missing. */
   list(folder: string): Promise<string[]>;
   readText(path: string): Promise<string>;
+  /** The same text, handed over as it comes. Reading waits for `take`. */
+  readTextInPieces(path: string, take: (piece: string) => Promise<void>): Promise<void>;
   readBytes(path: string): Promise<Uint8Array>;
   /** As `readBytes`, for a file too large to hold in memory. */
   openReader(path: string): Promise<ByteReader>;

@@ -26,6 +26,7 @@ async function showPart(services: Services): Promise<void> {
   if (!isShown && reachesPastLastWeek(newest, dayOf(stampOf(device.now())))) {
     publish(services);
     enter({ phase: 'partlyRead' });
+    await new Promise((resolve) => requestAnimationFrame(resolve));
   }
   await new Promise((resolve) => setTimeout(resolve, 0));
   // These read every record. Done part by part, they never hold up a tap.

@@ -16,11 +16,6 @@ async function setAside(disk: Disk, path: string): Promise<void> {
   await disk.move(path, `${SET_ASIDE_PREFIX}${number}.json`);
 }
 
-/** iOS will not read damaged bytes as text. If the bytes themselves can be read, the fault is in them. */
-function textOf(disk: Disk, path: string): Promise<string> {
-  return disk.readText(path).catch(() => disk.readBytes(path).then(() => ''));
-}
-
 /**
  * Finds the first copy of the diary that reads whole and moves it into place. A file that cannot be
  * read at all throws, since it may be sound and must not be passed over.
@@ -31,7 +26,7 @@ export async function recoverDiary(disk: Disk, onPart: OnPart): Promise<Result<R
   let whole: { path: string; diary: Diary } | undefined;
 
   for (const path of generationsOf(DATABASE_FILE).filter((name) => names.includes(name))) {
-    const read = await readDiary(await textOf(disk, path), onPart);
+    const read = await readDiary(disk, path, onPart);
     if (read.ok) {
       whole = { path, diary: read.value };
       break;

@@ -58,6 +58,17 @@ export const DISK_CASES = [
     },
   },
   {
+    name: 'reads a long text in pieces, and cuts no character',
+    expected: true,
+    async run(disk) {
+      const text = '커피 phở '.repeat(300_000);
+      await disk.write('long', [new TextEncoder().encode(text)]);
+      let read = '';
+      await disk.readTextInPieces('long', async (piece) => void (read += piece));
+      return read === text;
+    },
+  },
+  {
     name: 'lists files and folders, and removes both',
     expected: [['folder', 'top'], ['inner'], [], []],
     async run(disk) {
