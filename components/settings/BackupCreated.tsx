@@ -7,6 +7,7 @@ import type { CreatedBackup } from '@/hooks/archive/useOutgoingFile';
 import { counted } from '@/lib/basics/text';
 import { MEGABYTE } from '@/lib/diary/limits';
 import { contentsOf, lossesOf } from './backupWords';
+import { SaveToFolder } from './SaveToFolder';
 
 type Props = { file: CreatedBackup; shareError: string | undefined; onShare(): void; onClose(): void };
 
@@ -24,6 +25,7 @@ export function BackupCreated({ file, shareError, onShare, onClose }: Props): Re
       <Copy tone="muted">Keep it somewhere other than this device.</Copy>
       <FieldError message={lossesOf(file.manifest)} />
       <FieldError message={shareError} />
+      <SaveToFolder path={file.path} />
     </Question>
   );
 }

@@ -1,5 +1,5 @@
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { ByteReader } from '@/lib/ports/disk';
@@ -14,7 +14,15 @@ async function openCopy({ uri, size }: DocumentPickerAsset, copyPath: string): P
   return disk.openReader(copyPath);
 }
 
+async function copyToFolder(path: string): Promise<boolean> {
+  // The picker rejects when it is cancelled.
+  const folder = await Directory.pickDirectoryAsync().catch(() => undefined);
+  if (folder) await withRoomFor(0, () => fileAt(path).copy(folder, { overwrite: true }));
+  return !!folder;
+}
+
 export const fileExchange: FileExchange = {
+  copyToFolder: Platform.OS === 'android' ? copyToFolder : undefined,
   handOver: (path, mimeType) => shareAsync(fileAt(path).uri, { mimeType }),
   async choose() {
     // Android's providers label a zip in many ways, and the picker's own copying blocks the screen.

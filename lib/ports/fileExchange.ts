@@ -12,6 +12,8 @@ export type FileExchange = {
    * whether the user took it, and the receiver may read it later, so the file must stay.
    */
   handOver(path: string, mimeType: string): Promise<void>;
+  /** Only on Android, whose share sheet may have no way to keep a file. False when the user cancels. */
+  copyToFolder?: (path: string) => Promise<boolean>;
   /** Any kind of file. Undefined when the user cancels. */
   choose(): Promise<ChosenFile | undefined>;
 };

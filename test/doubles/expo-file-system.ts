@@ -131,7 +131,8 @@ export class File {
     unlink(this.uri);
   }
 
-  async copy(target, options) {
+  async copy(destination, options) {
+    const target = destination instanceof Directory ? new File(destination.path, this.name) : destination;
     const content = contentOf(this.uri);
     target.create(options);
     phone.beforeDiskStep('write', target.uri);
@@ -152,6 +153,12 @@ export class File {
 }
 
 export class Directory {
+  static async pickDirectoryAsync() {
+    if (!phone.pickedFolder) throw new Error('The file picker was cancelled by the user');
+    phone.folders.add(phone.pickedFolder);
+    return new Directory(phone.pickedFolder);
+  }
+
   constructor(...parts) {
     this.path = join(parts);
     this.uri = `${this.path}/`;

@@ -82,6 +82,25 @@ test('a backup says what it holds and lacks, and can be shared again', async () 
   expect(screen.getByText(/share sheet could not be opened/)).toBeVisible();
 });
 
+if (Platform.OS === 'android') {
+  test('a backup can be saved to a folder, and is called saved only then', async () => {
+    await openSettings();
+    await tap('Create full backup file');
+    await tap('Save to a folder');
+    expect(screen.queryByText('Saved to the folder.')).toBeNull();
+
+    phone.pickedFolder = 'content://storage/Documents';
+    await tap('Save to a folder');
+    expect(screen.getByText('Saved to the folder.')).toBeVisible();
+    const copy = phone.files.get(`${phone.pickedFolder}/spendroll-backup-2027-01-07-0810.zip`);
+    expect(sharedBytes().equals(copy)).toBe(true);
+
+    Object.assign(phone, { pickedFolder: 'content://storage/Download', room: 10 });
+    await tap('Save to a folder');
+    expect(screen.getByText(/^Not enough space/)).toBeVisible();
+  });
+}
+
 test('low storage during a backup says “Not enough space”', async () => {
   await openSettings();
   phone.room = 1000;

@@ -56,7 +56,9 @@ describe('while a long diary’s older months are being read', () => {
     const held = new Promise((resolve) => (readOn = () => (resolve(), pass(100))));
     jest
       .spyOn(reading, 'readDiary')
-      .mockImplementationOnce((disk, path, onPart) => readDiary(disk, path, (part) => onPart(part).then(() => held)));
+      .mockImplementationOnce((disk, path, onPart) =>
+        readDiary(disk, path, (part) => onPart(part).then(() => held)),
+      );
   });
 
   test('the Timeline and a new entry are there, and templates wait for their full count', async () => {

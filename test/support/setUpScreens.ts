@@ -4,3 +4,5 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+// jest-expo would put a stub of its own in the double's place.
+jest.unmock('expo-file-system/legacy');
