@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GAP } from '@/lib/look/metrics';
+import { View } from 'react-native';
 import { Copy } from './Copy';
 import { Glyph, type GlyphName } from './Glyph';
+import { ROW_STYLES } from './rowStyles';
 import { Tap } from './Tap';
 
 type Props = {
@@ -22,10 +22,10 @@ export function ActionRow({ icon, label, detail, staysHere, disabled, onPress }:
       aria-label={detail ? `${label}, ${detail}` : label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.row}
+      style={ROW_STYLES.row}
     >
       <Glyph name={icon} tone="muted" />
-      <View style={styles.words}>
+      <View style={ROW_STYLES.words}>
         <Copy variant="strong">{label}</Copy>
         {detail && (
           <Copy variant="small" tone="muted">
@@ -37,15 +37,3 @@ export function ActionRow({ icon, label, detail, staysHere, disabled, onPress }:
     </Tap>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 54,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
-  words: { flex: 1 },
-});

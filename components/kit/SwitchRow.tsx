@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '@/hooks/useColors';
-import { GAP } from '@/lib/look/metrics';
 import { Copy } from './Copy';
+import { ROW_STYLES } from './rowStyles';
 import { Tap } from './Tap';
 
 type Props = {
@@ -23,9 +23,9 @@ export function SwitchRow({ label, subject, detail, isOn, onChange }: Props): Re
       aria-checked={isOn}
       aria-label={[label, subject, detail].filter(Boolean).join(', ')}
       onPress={() => onChange(!isOn)}
-      style={styles.row}
+      style={ROW_STYLES.row}
     >
-      <View style={styles.words}>
+      <View style={ROW_STYLES.words}>
         <Copy>{label}</Copy>
         {detail && (
           <Copy variant="caption" tone="muted">
@@ -41,15 +41,6 @@ export function SwitchRow({ label, subject, detail, isOn, onChange }: Props): Re
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: {
-    minHeight: 54,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
-  words: { flex: 1 },
   track: {
     width: 48,
     padding: 3,

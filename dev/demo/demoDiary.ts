@@ -9,7 +9,7 @@ import { demoPictures, type Drawing } from './pictures';
 import type { Scene } from './scenes';
 import { WARES, type Ware } from './wares';
 
-export type DemoOptions = {
+type DemoOptions = {
   records: number;
   now: Stamp;
   seed?: number;

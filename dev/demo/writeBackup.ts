@@ -24,7 +24,7 @@ async function writeDemoBackup(): Promise<void> {
   }
   // npm runs a script in the project's root, and says in INIT_CWD where it was called.
   const out = resolve(process.env.INIT_CWD ?? '.', values.out);
-  const { diary, files } = await demoDiary({ records, now: stampOf(new Date()) });
+  const { diary, files } = await demoDiary({ records, now: stampOf(new Date()), oneOffs: 0 });
 
   await inTempFolder(async (services, root) => {
     for (const [path, bytes] of files) await services.device.disk.write(path, [bytes]);

@@ -2,7 +2,7 @@ import { data as iso4217 } from 'currency-codes';
 import signFor from 'currency-symbol-map';
 import { compareText, foldText } from './text';
 
-export type Currency = { code: string; name: string; decimals: number; countries: readonly string[] };
+type Currency = { code: string; name: string; decimals: number; countries: readonly string[] };
 
 /** The default where the device names no currency. */
 const FALLBACK_CURRENCY = 'KRW';

@@ -5,7 +5,7 @@ import { TAG_GROUPS } from './defaultTags';
 import { lengthError, LIMITS } from './limits';
 import type { Diary, Tag, TagGroup } from './shape';
 
-export type NamedTag = Pick<Tag, 'id' | 'group' | 'name'>;
+type NamedTag = Pick<Tag, 'id' | 'group' | 'name'>;
 
 function inTagOrder(a: Tag, b: Tag): number {
   return TAG_GROUPS.indexOf(a.group) - TAG_GROUPS.indexOf(b.group) || a.order - b.order;
@@ -27,7 +27,7 @@ export function namesake(tags: readonly Tag[], { id, group, name }: NamedTag): T
 }
 
 /** The name as it will be stored, for a new tag or a renamed one. */
-export function checkTagName(tags: readonly Tag[], tag: NamedTag): Result<string> {
+function checkTagName(tags: readonly Tag[], tag: NamedTag): Result<string> {
   const name = tidyText(tag.name);
   if (name === '') return failure('Enter a name for the tag');
   const tooLong = lengthError('A tag name', name, LIMITS.tagNameLength);

@@ -1,5 +1,3 @@
-import { demoDiary } from '@/dev/demo/demoDiary';
-import { NOW } from '@/test/support/clock';
 import { expect, test } from './app';
 
 async function openMore(app, amount) {

@@ -3,7 +3,6 @@ import { expect, expectPicture, test } from './app';
 import { jpegFile } from './photos';
 import {
   centreOf,
-  chosenSticker,
   cutOutFile,
   dragSticker,
   editedPhoto,

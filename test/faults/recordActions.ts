@@ -58,13 +58,13 @@ function factsOf({ fields, months, repeats, isEdit }, hasPhoto) {
   };
 }
 
-/** Takes a photo, puts a sticker on it if there is one, and hands it to `use`. */
-async function withNewPhoto({ services, dice }, use) {
+/** Takes a photo, puts a sticker on it if there is one, and hands it to `keep`. */
+async function withNewPhoto({ services, dice }, keep) {
   const { result, release } = await takePhoto(services);
   const [sticker] = services.store.diary().stickers;
   const placed = (photo) => withPlaced([], { id: dice.uuid(), photoId: photo.id, stickerId: sticker.id });
   const outcome = result.ok
-    ? await use({ ...result.value, placements: sticker && placed(result.value) })
+    ? await keep({ ...result.value, placements: sticker && placed(result.value) })
     : result;
   release();
   return outcome;
