@@ -62,7 +62,8 @@ export function amountNote(values: EntryValues, style: MoneyStyle): string {
   const reading = [
     readAs(values.amount, values.currency, style),
     notes?.isShared && notes.countsAs,
-    values.repeats && 'Repeats monthly',
+    values.repeats &&
+      (values.isInstance && !values.leadsItem ? 'Changes apply to this month only' : 'Repeats monthly'),
   ]
     .filter(Boolean)
     .join(' · ');

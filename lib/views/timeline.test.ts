@@ -63,3 +63,9 @@ test('a currency is recent for seven days', () => {
   ]);
   expect(recentCurrencies(diary, '2027-01-07')).toEqual(['NOK']);
 });
+
+test('a purchase made before a flight west is not folded away as scheduled', () => {
+  const diary = diaryOf([record({ id: 'breakfast', at: '2027-02-01 07:00' })]);
+  const { lines } = timelineOf(diary, '2027-01-31T16:00:00-08:00', { isScheduledOpen: false, minLines: 9 });
+  expect(lines.slice(0, 3).map(({ key }) => key)).toEqual(['2027-02-01', 'breakfast', '2027-01-31']);
+});

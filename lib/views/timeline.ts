@@ -1,5 +1,7 @@
 import { cached } from '@/lib/basics/cached';
 import { dayOf, monthOf, type Day, type Stamp } from '@/lib/basics/time';
+import { onlyIn } from '@/lib/diary/difference';
+import { isScheduled } from '@/lib/diary/records';
 import type { Diary, DiaryRecord } from '@/lib/diary/shape';
 import { daysOf, recordsOn, summaryOf, type DaySummary } from './days';
 import { lastSevenDays } from './recent';
@@ -43,10 +45,11 @@ function scheduledLines(diary: Diary, now: Stamp, isOpen: boolean): TimelineLine
     .filter((page) => page.month >= monthOf(now))
     .flatMap((page) => [...daysOf(page)])
     .filter(([day]) => day > dayOf(now));
-  const count = later.reduce((sum, [, records]) => sum + records.length, 0);
-  if (count === 0) return [];
-  const unfolded = isOpen ? later.flatMap(([day]) => dayLines(diary, day, now)) : [];
-  return [{ kind: 'fold', key: 'scheduled', count, isOpen }, ...unfolded];
+  // After a flight west, a purchase that has been made can lie on tomorrow's date.
+  const folded = later.filter(([, records]) => records.every((record) => isScheduled(record, now)));
+  const count = folded.reduce((sum, [, records]) => sum + records.length, 0);
+  const lines = (isOpen ? later : onlyIn(later, folded)).flatMap(([day]) => dayLines(diary, day, now));
+  return count === 0 ? lines : [{ kind: 'fold', key: 'scheduled', count, isOpen }, ...lines];
 }
 
 /** The top of the Timeline, as far down as it is wanted: its cost does not grow with the diary. */

@@ -3,7 +3,7 @@ import { dayOf, stampOf } from '@/lib/basics/time';
 import type { Moment } from '../change';
 import { planOf } from '../plans/plan';
 import { findRecord, replaceRecords } from '../records';
-import { withRepeat } from '../recurring/items';
+import { leadsItem, withItemFollowing, withRepeat } from '../recurring/items';
 import { withLivingStickers, withLivingTags } from '../references';
 import type { Diary, DiaryRecord } from '../shape';
 import { applyPlan } from './applyPlan';
@@ -31,6 +31,8 @@ export function applyEntry(diary: Diary, entry: CheckedEntry, moment: Moment): R
       ? applyPlan(diary, { whole, months, old, plan }, moment)
       : success(replaceRecords(diary, old ? [old] : [], [whole]));
 
+  if (!saved.ok) return saved;
+  if (repeats && old && leadsItem(diary, old)) return success(withItemFollowing(saved.value, record, moment));
   const mayRepeat = repeats || old?.kind === 'recurringInstance';
-  return saved.ok && mayRepeat ? success(withRepeat(saved.value, whole, repeats, moment)) : saved;
+  return mayRepeat ? success(withRepeat(saved.value, whole, repeats, moment)) : saved;
 }

@@ -47,14 +47,27 @@ export function deleteItem(diary: Diary, id: string): Diary {
   return { ...diary, recurring: diary.recurring.filter((item) => item.id !== id) };
 }
 
-function withItemLike(
-  diary: Diary,
-  record: DiaryRecord,
-  state: Pick<Recurring, 'id' | 'active' | 'lastGenerated'>,
-): Diary {
+function termsOf(record: DiaryRecord): Omit<Recurring, 'id'> {
   const { name = '', amount, currency, tagIds, splitShare, occurredAt } = record;
-  const item = { ...state, name, amount, currency, dayOfMonth: dayOfMonth(occurredAt), tagIds, splitShare };
-  return { ...diary, recurring: [...diary.recurring, item] };
+  const rhythm = { dayOfMonth: dayOfMonth(occurredAt), lastGenerated: monthOf(occurredAt) };
+  return { name, amount, currency, tagIds, splitShare, ...rhythm, active: true };
+}
+
+function withItemLike(diary: Diary, record: DiaryRecord, own: Partial<Recurring> & { id: string }): Diary {
+  return { ...diary, recurring: [...deleteItem(diary, own.id).recurring, { ...termsOf(record), ...own }] };
+}
+
+/** Until an item has been edited or has made a second record, correcting its first one corrects the item. */
+export function leadsItem(diary: Diary, record: DiaryRecord): boolean {
+  const item = recurringItemOf(diary, record);
+  if (!item || JSON.stringify(item) !== JSON.stringify({ ...item, ...termsOf(record) })) return false;
+  const isSibling = ({ id, parentId }: DiaryRecord): boolean => parentId === item.id && id !== record.id;
+  return !diary.months.some((page) => page.records.some(isSibling));
+}
+
+/** Makes the item of a record that leads it anew. */
+export function withItemFollowing(diary: Diary, record: DiaryRecord, moment: Moment): Diary {
+  return catchUp(withItemLike(diary, record, { id: record.parentId! }), moment);
 }
 
 /** Follows "Repeat monthly" for a record that has just been saved. For an instance it switches the item. */
@@ -78,6 +91,5 @@ export function withRepeat(
 
   const id = moment.makeId();
   const first: Purchase = { record: { ...record, kind: 'recurringInstance', parentId: id }, photo };
-  const state = { id, active: true, lastGenerated: monthOf(record.occurredAt) };
-  return catchUp(withItemLike(replaceRecords(diary, [record], [first]), record, state), moment);
+  return withItemFollowing(replaceRecords(diary, [record], [first]), first.record, moment);
 }

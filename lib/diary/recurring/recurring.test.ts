@@ -127,9 +127,12 @@ describe('an item', () => {
     expect(daysIn(diary)).toEqual(['2027-01-25', '2027-02-25', '2027-03-28']);
   });
 
-  test('is not changed by an edit of one instance', () => {
-    const diary = rent('2027-01-25');
-    expect(edited(diary, 0, { amount: 1, name: 'Other' }, '2027-01-26').recurring).toBe(diary.recurring);
+  test('is not changed by an edit of one of its instances', () => {
+    const diary = opened(rent('2027-01-25'), '2027-02-25');
+    for (const index of [0, 1])
+      expect(edited(diary, index, { amount: 1, name: 'Other' }, '2027-02-26').recurring).toBe(
+        diary.recurring,
+      );
   });
 
   test('is checked as an entry is, with every error at once', () => {
@@ -184,5 +187,23 @@ describe('an item', () => {
     expect(opened(deleted, '2027-09-01').months).toBe(made.months);
     const again = opened(edited(deleted, 0, { repeats: true }, '2027-03-25'), '2027-04-25');
     expect(daysIn(again)).toEqual([...daysIn(made), '2027-04-25']);
+  });
+});
+
+describe('correcting the only record of a new item', () => {
+  test.each([
+    ['2027-01-07', '2027-02-01', ['2027-02-01']],
+    ['2027-01-07', '2026-12-25', ['2026-12-25', '2027-01-25', '2027-02-25']],
+    ['2027-12-25', '2026-12-25', ['2026-12-25', '2027-01-25', '2027-02-25']],
+  ])('from %s to %s leaves one instance a month, at the corrected amount', (wrong, at, days) => {
+    const corrected = edited(rent(wrong, { amount: 50 }, '2027-01-07'), 0, { at, amount: 500 }, '2027-01-07');
+    const later = opened(corrected, '2027-02-26');
+    expect([daysIn(later), each(later, 'amount')]).toEqual([days, days.map(() => 500)]);
+  });
+
+  test('leaves alone an item that has been edited itself', () => {
+    const raised = changed(rent('2027-01-07'), { amount: typedAmount('600000') }, '2027-01-07');
+    const corrected = edited(raised, 0, { amount: 450_000 }, '2027-01-07');
+    expect(each(opened(corrected, '2027-02-07'), 'amount')).toEqual([450_000, 600_000]);
   });
 });
