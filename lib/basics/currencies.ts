@@ -51,14 +51,32 @@ export function signOf(code: string): string {
   return signFor(code) ?? code;
 }
 
-/** Current currencies by code, name or country; matches on the code come first. */
+// What people call them, where ISO's name and countries do not lead there.
+const ALSO_CALLED: Record<string, string> = { GBP: 'British UK', KRW: 'South Korean', USD: 'American USA' };
+/** At worst only so many letters of a word must fit, so "Japanese" finds Japan and "Vietnam" finds Viet Nam. */
+const STEM = 4;
+
+const wordsOf = (text: string): string[] =>
+  foldText(text)
+    .split(/[ (),-]+/)
+    .filter(Boolean);
+
+/** Current currencies that every typed word fits, by code, name or country. The closest come first. */
 export function searchCurrencies(query: string): Currency[] {
-  // ISO writes "Viet Nam".
-  const squeezed = (text: string): string => foldText(text).replaceAll(' ', '');
-  const wanted = squeezed(query);
-  const rank = ({ code }: Currency): number => (code.toLowerCase().startsWith(wanted) ? 0 : 1);
+  const typed = wordsOf(query);
+  const fits = (text: string, length?: number): boolean =>
+    typed.every((word) => wordsOf(text).some((own) => own.startsWith(word.slice(0, length))));
+
+  function rankOf({ code, name, countries }: Currency): number {
+    const usual = `${ALSO_CALLED[code] ?? ''} ${name}`;
+    const all = [code, usual, ...countries].join(' ');
+    const isNamed = foldText(name) === foldText(query) || (code in ALSO_CALLED && fits(usual));
+    return [fits(code), isNamed, fits(usual), fits(all), fits(all, STEM)].indexOf(true);
+  }
+
   return [...known.values()]
-    .filter(({ code }) => isCurrent(code))
-    .filter(({ code, name, countries }) => squeezed([code, name, ...countries].join()).includes(wanted))
-    .sort((a, b) => rank(a) - rank(b) || compareText(a.code, b.code));
+    .map((currency) => ({ currency, rank: isCurrent(currency.code) ? rankOf(currency) : -1 }))
+    .filter(({ rank }) => rank >= 0)
+    .sort((a, b) => a.rank - b.rank || compareText(a.currency.code, b.currency.code))
+    .map(({ currency }) => currency);
 }

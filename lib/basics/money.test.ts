@@ -43,3 +43,16 @@ test('display uses the device’s separators', () => {
 test('an even division puts its remainder first', () => {
   expect(divideEvenly(100_000, 3)).toEqual([33_334, 33_333, 33_333]);
 });
+
+test('a currency is found by what people call it', () => {
+  const names = [
+    'Vietnamese dong',
+    'Japanese yen',
+    'Thai baht',
+    'British pound',
+    'Chinese',
+    'Korean won',
+    'euro',
+  ];
+  expect(names.map((name) => searchCurrencies(name)[0].code).join()).toBe('VND,JPY,THB,GBP,CNY,KRW,EUR');
+});
