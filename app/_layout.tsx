@@ -4,7 +4,6 @@ import { AppShell } from '@/components/shell/AppShell';
 import { Backstage } from '@/components/shell/Backstage';
 import { Crash } from '@/components/shell/Crash';
 import { DiaryGate } from '@/components/shell/DiaryGate';
-import { DoubleTapShield } from '@/components/shell/DoubleTapShield';
 import { gatedScreen } from '@/components/shell/WholeDiaryGate';
 
 // A screen opened by its address still has the tabs behind it.
@@ -16,7 +15,6 @@ export default function RootLayout(): ReactNode {
       <DiaryGate>
         <Stack screenOptions={{ headerShown: false }} screenLayout={gatedScreen} />
         <Backstage />
-        <DoubleTapShield />
       </DiaryGate>
     </AppShell>
   );

@@ -17,10 +17,16 @@ import { CurrencyChoice } from './CurrencyChoice';
 /** Beyond this many characters the amount needs the room of the other currencies' chips. */
 const SHORT_AMOUNT = 6;
 
-type Props = { values: EntryValues; error: string | undefined; update: UpdateEntry; onFocus(): void };
+type Props = {
+  values: EntryValues;
+  error: string | undefined;
+  update: UpdateEntry;
+  onFocus(): void;
+  onSubmit(): void;
+};
 
 /** The foot of the entry's card: currency, amount, and one line about them. */
-export function AmountBox({ values, error, update, onFocus }: Props): ReactNode {
+export function AmountBox({ values, error, update, ...events }: Props): ReactNode {
   const styles = useStyles();
   const style = useMoneyStyle();
   const { amount, currency, share } = values;
@@ -36,7 +42,7 @@ export function AmountBox({ values, error, update, onFocus }: Props): ReactNode 
             currency={currency}
             autoFocus={!values.isEdit}
             onChange={(next) => update((entry) => ({ ...entry, amount: next }))}
-            onFocus={onFocus}
+            {...events}
           />
         </View>
         {error ? (

@@ -47,7 +47,7 @@ export function Details({ values, errors, update, onTyping, onDone }: Props): Re
             onChangeText={(name) => update((entry) => ({ ...entry, name }))}
             onFocus={() => onTyping('name')}
             // Android leaves a field focused when its keyboard is put away.
-            onPressIn={() => onTyping('name')}
+            onPress={() => onTyping('name')}
             onSubmitEditing={onDone}
             style={[styles.name, values.name !== '' && styles.named]}
           />
@@ -71,7 +71,7 @@ export function Details({ values, errors, update, onTyping, onDone }: Props): Re
               setMemoOpened(true);
               onTyping('memo');
             }}
-            onPressIn={() => onTyping('memo')}
+            onPress={() => onTyping('memo')}
             style={styles.memo}
           />
         </Panel>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { catchSecondTap } from '@/components/kit/DoubleTapShield';
 import { Question } from '@/components/kit/Question';
 import { RoundButton } from '@/components/kit/RoundButton';
 import { Tile } from '@/components/sameAgain/Tile';
@@ -8,6 +9,7 @@ import { themedStyles } from '@/hooks/useColors';
 import { useMoneyStyle, useToday } from '@/hooks/useDiary';
 import { showAmountInput } from '@/lib/basics/amountInput';
 import { stampLabel } from '@/lib/basics/timeLabels';
+import { holdsOnlyCopy } from '@/lib/diary/entry/draft';
 import type { EntryValues } from '@/lib/diary/entry/values';
 import { TARGET } from '@/lib/look/metrics';
 
@@ -20,8 +22,12 @@ export function DraftTile({ values, onDiscard }: Props): ReactNode {
   const [isAsking, setAsking] = useState(false);
   const amount = showAmountInput(values.amount, values.currency, useMoneyStyle());
   const detail = [amount, values.name].filter(Boolean).join(' · ') || stampLabel(values.occurredAt, today);
-  // A photo taken in the app is kept nowhere else.
-  const holdsOnlyCopy = values.photo?.source === 'camera' && values.photo.id !== values.prefill?.photoId;
+
+  function discard(): void {
+    catchSecondTap();
+    onDiscard();
+  }
+
   return (
     <View>
       <Tile
@@ -37,7 +43,7 @@ export function DraftTile({ values, onDiscard }: Props): ReactNode {
         icon="close"
         size={32}
         label="Discard unfinished entry"
-        onPress={holdsOnlyCopy ? () => setAsking(true) : onDiscard}
+        onPress={holdsOnlyCopy(values) ? () => setAsking(true) : discard}
         style={styles.discard}
       />
       {isAsking && (

@@ -1,10 +1,10 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
+import { useAskBeforeReload, useBrowserBack } from '@/components/kit/browserLeaving';
 import { Question } from '@/components/kit/Question';
+import { goBack } from '@/hooks/navigation';
 import type { ClosingWrite } from '@/hooks/useClosingWrite';
-import { useStableCallback } from '@/hooks/useStableCallback';
-import { useBrowserLeave } from './useBrowserLeave';
 
 type Props = {
   subject: 'record' | 'item';
@@ -24,7 +24,8 @@ export function LeaveGuard({ subject, hasUnsavedEdit, isSaving, phase }: Props):
     else if (phase() === 'open' && hasUnsavedEdit) setDeparture({ leave });
   });
 
-  useBrowserLeave(useStableCallback(() => hasUnsavedEdit && navigation.isFocused()));
+  useBrowserBack(hasUnsavedEdit, goBack);
+  useAskBeforeReload(hasUnsavedEdit);
 
   if (!departure) return null;
   const close = (): void => setDeparture(undefined);

@@ -74,6 +74,7 @@ export function RecordEntry({ start }: { start: EntryStart }): ReactNode {
             error={keypad.refusal ?? moneyError(errors)}
             update={update}
             onFocus={keypad.comeBack}
+            onSubmit={form.save}
           />
         </View>
         <TagGroups chosenIds={values.tagIds} error={errors.tagIds} update={update} />

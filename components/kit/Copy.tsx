@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import type { Colors } from '@/lib/look/colors';
 import { MAX_TEXT_SCALE } from '@/lib/look/metrics';
@@ -9,8 +9,16 @@ type Props = TextProps & { variant?: keyof typeof styles; tone?: keyof Colors };
 /** All of the app's text. Figures are tabular, so that amounts line up. */
 export function Copy({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactNode {
   const color = useColors()[tone];
+  // A native Text does not read aria-live, as a View does.
+  const live = Platform.OS === 'android' &&
+    rest['aria-live'] && { accessibilityLiveRegion: 'polite' as const };
   return (
-    <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[styles[variant], { color }, style]} {...rest} />
+    <Text
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={[styles[variant], { color }, style]}
+      {...live}
+      {...rest}
+    />
   );
 }
 

@@ -11,7 +11,7 @@ export function FieldError({ message, style }: Props): ReactNode {
   useSpoken(message);
   if (!message) return null;
   return (
-    <View accessible role="alert" aria-live="assertive" style={[styles.error, style]}>
+    <View accessible role="alert" style={[styles.error, style]}>
       <Glyph name="information" size={18} />
       <Copy variant="label" style={styles.message}>
         {message}

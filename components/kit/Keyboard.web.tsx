@@ -1,3 +1,5 @@
 // A browser makes room for its keyboard by itself.
 export { Fragment as KeyboardProvider } from 'react';
 export { View as AboveKeyboard } from 'react-native';
+
+export function putKeyboardAway(): void {}

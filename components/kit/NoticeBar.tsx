@@ -17,7 +17,7 @@ export function NoticeBar(): ReactNode {
   if (!notice) return null;
   return (
     <View style={styles.bar}>
-      <Copy role="status" aria-live="polite" tone="onPrimary" style={styles.text}>
+      <Copy role="status" tone="onPrimary" style={styles.text}>
         {notice.text}
       </Copy>
       {notice.undo && (

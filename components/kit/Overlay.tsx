@@ -1,11 +1,18 @@
-import type { ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Modal, Platform, StyleSheet } from 'react-native';
+import { useBrowserBack } from './browserLeaving';
+import { catchSecondTap, DoubleTapShield } from './DoubleTapShield';
 import { AboveKeyboard } from './Keyboard';
 
-type Props = { label: string; onClose(): void; children: ReactNode };
+type Props = { label: string; onClose(): void; onShow?(): void; children: ReactNode };
 
 /** A layer over the whole app that holds focus, and that Back or Escape closes. Mount it to show it. */
-export function Overlay({ label, onClose, children }: Props): ReactNode {
+export function Overlay({ label, onClose, onShow, children }: Props): ReactNode {
+  useBrowserBack(true, onClose);
+  useLayoutEffect(() => {
+    catchSecondTap();
+    return catchSecondTap;
+  }, []);
   return (
     <Modal
       transparent
@@ -14,9 +21,10 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={label}
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <AboveKeyboard style={styles.fill}>
-        <View style={styles.fill}>{children}</View>
+        <DoubleTapShield style={styles.fill}>{children}</DoubleTapShield>
       </AboveKeyboard>
     </Modal>
   );

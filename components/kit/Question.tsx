@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { COLUMN_WIDTH, GAP, GUTTER, RADIUS } from '@/lib/look/metrics';
 import { Copy } from './Copy';
@@ -13,6 +13,7 @@ type Props = {
   answers: readonly { label: string; onPress(): void }[];
   onCancel(): void;
   cancelLabel?: string;
+  onShow?(): void;
   /** For the last child of an Overlay that an answer closes. iOS cannot dismiss two modals at once. */
   closesOverlay?: boolean;
   children?: ReactNode;
@@ -26,17 +27,18 @@ export function Question({
   onCancel,
   cancelLabel = 'Cancel',
   closesOverlay,
+  onShow,
   children,
 }: Props): ReactNode {
   const dialog = (
     <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-      <Dialog.Content style={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Copy variant="title" role="heading">
           {title}
         </Copy>
         {text && <Copy tone="muted">{text}</Copy>}
         {children}
-      </Dialog.Content>
+      </ScrollView>
       <Dialog.Actions style={styles.answers}>
         <PillButton mode="text" label={cancelLabel} onPress={onCancel} />
         {answers.map((answer, index) => (
@@ -51,14 +53,22 @@ export function Question({
   );
   if (closesOverlay && Platform.OS === 'ios') return dialog;
   return (
-    <Overlay label={title} onClose={onCancel}>
+    <Overlay label={title} onClose={onCancel} onShow={onShow}>
       {dialog}
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { width: '90%', maxWidth: COLUMN_WIDTH - 2 * GUTTER, alignSelf: 'center', borderRadius: RADIUS },
+  dialog: {
+    width: '90%',
+    flexShrink: 1,
+    maxHeight: '100%',
+    marginVertical: 8,
+    maxWidth: COLUMN_WIDTH - 2 * GUTTER,
+    alignSelf: 'center',
+    borderRadius: RADIUS,
+  },
   content: { gap: GAP, paddingHorizontal: 20, paddingBottom: GUTTER },
   answers: { flexWrap: 'wrap', rowGap: 4, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 });

@@ -4,6 +4,7 @@ import { EditButton } from '@/components/album/EditButton';
 import { RecordCard } from '@/components/album/RecordCard';
 import { useGestures } from '@/components/gestures/useGestures';
 import { Copy } from '@/components/kit/Copy';
+import { catchSecondTap } from '@/components/kit/DoubleTapShield';
 import { Header } from '@/components/kit/Header';
 import { PillSelector } from '@/components/kit/PillSelector';
 import { Screen } from '@/components/kit/Screen';
@@ -27,7 +28,16 @@ export function RecapTab(): ReactNode {
       isTab
       header={<Header title="Recap" trailing={top && <EditButton id={top.id} />} />}
       footer={
-        gestures && top && <Answers onMark={(rating) => void mark(top, rating)} onSkip={() => skip(top)} />
+        gestures &&
+        top && (
+          <Answers
+            onMark={(rating) => {
+              catchSecondTap();
+              void mark(top, rating);
+            }}
+            onSkip={() => skip(top)}
+          />
+        )
       }
     >
       <View style={styles.filter}>

@@ -19,6 +19,8 @@ export function BackupCreated({ file, shareError, onShare, onClose }: Props): Re
       title="Backup file created"
       text={`It holds ${contentsOf(file.manifest)} (${size}).`}
       answers={[{ label: Platform.OS === 'web' ? 'Download again' : 'Share again', onPress: onShare }]}
+      // The share sheet opens over this dialog. iOS could not show the dialog while the sheet is still up.
+      onShow={onShare}
       cancelLabel="Done"
       onCancel={onClose}
     >

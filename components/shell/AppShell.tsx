@@ -6,6 +6,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { DoubleTapShield } from '@/components/kit/DoubleTapShield';
 import { KeyboardProvider } from '@/components/kit/Keyboard';
 import { themedStyles, useScheme } from '@/hooks/useColors';
 import { COLORS, type Scheme } from '@/lib/look/colors';
@@ -34,9 +35,9 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
       <ThemeProvider value={themes.router}>
         <KeyboardProvider>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <View style={styles.window}>
+          <DoubleTapShield style={styles.window}>
             <View style={styles.column}>{children}</View>
-          </View>
+          </DoubleTapShield>
         </KeyboardProvider>
       </ThemeProvider>
     </PaperThemeProvider>

@@ -48,7 +48,8 @@ export function useOutgoingFile(): Outgoing {
   }
 
   async function share(file: CreatedBackup): Promise<void> {
-    setState({ phase: 'backedUp', file, shareError: await handOver(file) });
+    const shareError = await handOver(file);
+    setState((shown) => (shown.phase === 'backedUp' ? { ...shown, shareError } : shown));
   }
 
   async function start(kind: OutgoingKind): Promise<void> {
@@ -65,8 +66,8 @@ export function useOutgoingFile(): Outgoing {
     if (signal.aborted) return;
     if (!made.ok) return setState({ phase: 'failed', kind, reason: made.reason });
 
+    if ('manifest' in made.value) return setState({ phase: 'backedUp', file: made.value });
     show({ stage: 'File created', percent: 100 });
-    if ('manifest' in made.value) return share(made.value);
     const reason = await handOver(made.value);
     setState(reason ? { phase: 'failed', kind, reason } : { phase: 'idle' });
     if (!reason) announce(`${kind.toUpperCase()} file created`);

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { changeWithUndo } from '@/lib/actions/changes';
-import { saveEntry } from '@/lib/actions/entries';
+import { saveEntry, sparingPhoto } from '@/lib/actions/entries';
 import { failure, type Result } from '@/lib/basics/result';
 import type { Change } from '@/lib/diary/change';
 import { checkEntry } from '@/lib/diary/entry/check';
@@ -33,7 +33,7 @@ export function useEntry(start: EntryStart): Entry {
     const entry = checkEntry(form.latest(), separators);
     if (!imported.ok || !entry.ok) return failure('Not saved yet. See the note above.');
     const saved = await saveEntry(services, entry.value);
-    if (saved.ok) confirmSaved(entry.value.fields, saved.value);
+    if (saved.ok) confirmSaved(entry.value.fields, sparingPhoto(services, form.latest(), saved.value));
     return saved;
   }
 

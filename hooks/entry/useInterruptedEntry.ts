@@ -1,13 +1,12 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useHandOff } from '@/lib/state/handOff';
 import { useServices } from '../useDiary';
 import { useStableCallback } from '../useStableCallback';
 
 /** Brings back, with its photo, an entry whose app was stopped while it was out of sight. */
-export function useInterruptedEntry(): void {
+export function useInterruptedEntry(isInForm: boolean): void {
   const { device, drafts } = useServices();
-  const pathname = usePathname();
 
   const bringBack = useStableCallback(async (isLaunch: boolean) => {
     const draft = drafts.all().find(({ awaiting }) => awaiting);
@@ -19,7 +18,7 @@ export function useInterruptedEntry(): void {
     if (!draft) return device.picker.clearLeftovers();
 
     useHandOff.setState({ photo });
-    if (/^\/(entry|record)/.test(pathname)) return;
+    if (isInForm) return;
     if (draft.values.isEdit) router.push({ pathname: '/record/[id]', params: { id: draft.values.id } });
     else router.push({ pathname: '/entry', params: { draft: draft.values.id } });
   });

@@ -138,3 +138,17 @@ test('changing currency carries the value and never the text', () => {
   expect(carried('45.00', 'NOK', 'VND').value).toBe(45);
   expect(carried('45.000', 'VND', 'KWD').value).toBe(45_000_000);
 });
+
+test.each([
+  ['$4,56', 5, 6, 45_600],
+  ['$4,860', 3, 4, 486_000],
+  ['$4,80', 1, 6, 480],
+  ['4,60', 0, 6, 460],
+])('$4,560 made into %s by replacing a selection keeps its own comma out', (edited, start, end, minor) => {
+  const style = { decimal: '.', group: ',', defaultCurrency: 'USD' };
+  const input = editAtCaret(prefilledAmount({ amount: 456_000, currency: 'USD' }), edited, 'USD', style, {
+    start,
+    end,
+  });
+  expect(minorOf(input, 'USD', style).value).toBe(minor);
+});

@@ -95,17 +95,16 @@ export function showAmountInput(input: AmountInput, currency: string, style: Mon
   return currencyPrefix(currency, style) + showDecimal(input.text, style);
 }
 
-/** One edit at a caret: the text that it left on either side, and what it put between. */
-function editBetween(before: string, after: string): { head: string; inserted: string; tail: string } {
+/** One edit at a caret: the text that it left on either side. */
+function editBetween(before: string, after: string): { head: string; tail: string } {
   const shorter = Math.min(before.length, after.length);
   let start = 0;
   while (start < shorter && before[start] === after[start]) start++;
   const end = after.length - (shorter - start);
   const tail = after.slice(end);
   // Anything else replaced the text as a whole.
-  if (!before.endsWith(tail) || before.length - after.length > 1)
-    return { head: '', inserted: after, tail: '' };
-  return { head: after.slice(0, start), inserted: after.slice(start, end), tail };
+  if (!before.endsWith(tail) || before.length - after.length > 1) return { head: '', tail: '' };
+  return { head: after.slice(0, start), tail };
 }
 
 /**
@@ -117,10 +116,15 @@ export function editAtCaret(
   edited: string,
   currency: string,
   style: MoneyStyle,
+  selection?: { start: number; end: number },
 ): AmountInput {
   if (input.origin === 'typed') return typedAmount(edited);
-  const { head, inserted, tail } = editBetween(showAmountInput(input, currency, style), edited);
-  if (inserted && input.origin === 'prefill') return typedAmount(inserted);
+  const shown = showAmountInput(input, currency, style);
+  const { head, tail } = selection
+    ? { head: shown.slice(0, selection.start), tail: shown.slice(selection.end) }
+    : editBetween(shown, edited);
+  const inserted = edited.slice(head.length, edited.length - tail.length);
+  if (inserted && !selection && input.origin === 'prefill') return typedAmount(inserted);
   const figure = (part: string): string =>
     [...part.replace(currencyPrefix(currency, style).trim(), '')]
       .filter((character) => /\d/.test(character) || character === style.decimal)

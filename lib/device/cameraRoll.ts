@@ -31,9 +31,14 @@ function toRollPhoto(asset: AssetMetadata): RollPhoto {
   return { uri: asset.id, assetId, takenAt: stampOf(new Date(timeOfAsset(asset))) };
 }
 
+let hasAsked = false;
+
 async function askOnce(): Promise<RollAccess> {
   const known = await getPermissionsAsync(false, ['photo']);
-  const answer = known.status === 'undetermined' ? await requestPermissionsAsync(false, ['photo']) : known;
+  // Android also says "denied" for a permission that it has reset by itself.
+  const asks = known.status === 'undetermined' || (!known.granted && known.canAskAgain && !hasAsked);
+  hasAsked ||= asks;
+  const answer = asks ? await requestPermissionsAsync(false, ['photo']) : known;
   if (!answer.granted) return 'denied';
   return answer.accessPrivileges === 'limited' ? 'limited' : 'all';
 }

@@ -46,7 +46,7 @@ export type RollAccess = 'all' | 'limited' | 'denied' | 'unavailable';
 export type RollPhoto = PickedImage & { assetId: string; takenAt: Stamp };
 
 export type CameraRoll = {
-  /** Prompts only if the user has never been asked. */
+  /** Prompts at most once in a launch. */
   access(): Promise<RollAccess>;
   /** Local midnight to the next local midnight, oldest first. */
   photosOn(day: Day): Promise<RollPhoto[]>;

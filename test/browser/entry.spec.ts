@@ -94,20 +94,6 @@ test('a new purchase with a photo takes three gestures, and is there after a rel
   expect((await page.getByRole('dialog').locator('img').boundingBox()).width).toBeGreaterThan(900);
 });
 
-test('a double tap on Save makes one record, and nothing else', async ({ app, page }) => {
-  await app.open();
-  await app.tap('Add record');
-  await app.keys('1');
-  await app.tap(app.tag('meal'));
-  const { x, y, width } = await app.button('Save').boundingBox();
-  // The second tap falls where the Timeline shows Undo.
-  await page.mouse.click(x + width - 28, y + 20);
-  await page.waitForTimeout(120);
-  await page.mouse.click(x + width - 28, y + 20);
-  await expect(app.rows()).toHaveCount(1);
-  expect(await app.storedRecords()).toHaveLength(1);
-});
-
 test('a cut image gets a message, and the fields stay', async ({ app, page }) => {
   const file = await jpegFile();
   await app.open({ path: '/entry' });
@@ -180,18 +166,4 @@ test('at 360×640 every key, the amount and Save stay in reach, also with the me
   await app.tap('Keypad');
   for (const key of [...'0123456789', '000', 'Backspace', 'Save'])
     await expect(app.button(key)).toBeInViewport({ ratio: 1 });
-});
-
-test('the browser’s Back asks before a changed edit is left', async ({ app, page }) => {
-  await app.open();
-  await app.addRecord({ amount: '4500' });
-  await app.tap(app.rows());
-  await app.keys('9');
-  await page.evaluate(() => history.back());
-  await app.tap('Keep editing');
-  await expect(app.field('Amount')).toHaveValue('₩9');
-  await page.evaluate(() => history.back());
-  await app.tap('Discard');
-  await app.entryClosed();
-  await expect(app.button('café, ₩4,500')).toBeVisible();
 });

@@ -91,7 +91,7 @@ test('an unfinished entry keeps its months', async () => {
 test('a plan is saved whole or not at all, and Undo takes it back with its photo', async () => {
   await enterWithMore('360000', { 'Instalment months': '36' });
   phone.picks.push({});
-  await tap('Camera');
+  await tap('Own image');
   phone.room = 0;
   await tap('Save');
   expect(screen.getByText(/^Not enough space/)).toBeVisible();

@@ -12,6 +12,11 @@ export function isUnfinished(diary: Diary, { values, awaiting }: Draft): boolean
   return values.isEdit ? isSaved && awaiting !== undefined : !isSaved;
 }
 
+/** A photo taken in the app is kept nowhere else. */
+export function holdsOnlyCopy({ photo, prefill }: EntryValues): boolean {
+  return photo?.source === 'camera' && photo.id !== prefill?.photoId;
+}
+
 export function resumedEntry(diary: Diary, { values }: Draft): EntryValues {
   return {
     ...withLivingTags(diary, values),

@@ -1,2 +1,0 @@
-/** A phone has no way out of a screen that the navigator does not see. */
-export function useBrowserLeave(_isGuarded: () => boolean): void {}
