@@ -19,8 +19,9 @@ export function nodeDisk(root: string): Disk {
   const at = (path: string): string => join(root, path);
 
   function withParents(path: string): string {
-    fs.mkdirSync(dirname(at(path)), { recursive: true });
-    return at(path);
+    const target = at(path);
+    fs.mkdirSync(dirname(target), { recursive: true });
+    return target;
   }
 
   async function openWriter(path: string): Promise<ByteWriter> {
@@ -58,8 +59,9 @@ export function nodeDisk(root: string): Disk {
     },
     openWriter,
     async move(from, to) {
-      fs.rmSync(at(to), { force: true });
-      withRoom(() => fs.renameSync(at(from), withParents(to)));
+      const target = withRoom(() => withParents(to));
+      fs.rmSync(target, { force: true });
+      withRoom(() => fs.renameSync(at(from), target));
     },
     remove: async (path) => fs.rmSync(at(path), { recursive: true, force: true }),
     async freeSpace() {
