@@ -58,11 +58,7 @@ export function nodeDisk(root: string): Disk {
       }
     },
     openWriter,
-    async move(from, to) {
-      const target = withRoom(() => withParents(to));
-      fs.rmSync(target, { force: true });
-      withRoom(() => fs.renameSync(at(from), target));
-    },
+    move: async (from, to) => withRoom(() => fs.renameSync(at(from), withParents(to))),
     remove: async (path) => fs.rmSync(at(path), { recursive: true, force: true }),
     async freeSpace() {
       const { bavail, bsize } = fs.statfsSync(root);
