@@ -58,7 +58,12 @@ export function nodeDisk(root: string): Disk {
       }
     },
     openWriter,
-    move: async (from, to) => withRoom(() => fs.renameSync(at(from), withParents(to))),
+    async move(from, to) {
+      const target = withRoom(() => withParents(to));
+      // As the phone does. A rename over a file would also make ext4 flush it.
+      if (fs.existsSync(target)) fs.unlinkSync(target);
+      withRoom(() => fs.renameSync(at(from), target));
+    },
     remove: async (path) => fs.rmSync(at(path), { recursive: true, force: true }),
     async freeSpace() {
       const { bavail, bsize } = fs.statfsSync(root);
