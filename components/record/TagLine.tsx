@@ -6,20 +6,22 @@ import { useTextScale } from '@/hooks/useTextScale';
 
 type Props = { names: readonly string[]; marks: readonly string[] };
 
-/** One line of small chips. Those that do not fit wrap out of sight, so that none is cut in half. */
+/**
+ * A single row of chips. Chips that overflow wrap to a clipped second row, so none is partly visible.
+ * All `marks` share the first chip, which cannot wrap.
+ */
 export function TagLine({ names, marks }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.line, { height: 4 + 16 * useTextScale() }]}>
-      {[...marks, ...names].map((text, index) => (
-        <Copy
-          key={index}
-          variant="caption"
-          tone={index < marks.length ? 'text' : 'muted'}
-          numberOfLines={1}
-          style={[styles.chip, index < marks.length && styles.mark]}
-        >
-          {text}
+      {marks.length > 0 && (
+        <Copy variant="caption" numberOfLines={1} style={[styles.chip, styles.mark]}>
+          {marks.join(' · ')}
+        </Copy>
+      )}
+      {names.map((name, index) => (
+        <Copy key={index} variant="caption" tone="muted" numberOfLines={1} style={styles.chip}>
+          {name}
         </Copy>
       ))}
     </View>
