@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { Services } from '@/lib/actions/services';
 import { dayOf, isDay, stampOf } from '@/lib/basics/time';
 import { resumedEntry } from '@/lib/diary/entry/draft';
@@ -8,11 +7,12 @@ import { blankEntry, type EntryValues } from '@/lib/diary/entry/values';
 import { templateFrom } from '@/lib/views/templates';
 import type { EntryParams } from '../navigation';
 import { useServices } from '../useDiary';
+import { useDiarySnapshot } from '../useDiarySnapshot';
 
 /** `untouched` is the form before any change: what an edit is compared with before it is left. */
 export type EntryStart = { values: EntryValues; untouched: EntryValues };
 
-function untouchedEntry(
+function createInitialValues(
   { device, store }: Services,
   params: EntryParams & { id?: string },
 ): EntryValues | undefined {
@@ -30,15 +30,13 @@ function untouchedEntry(
   return { ...withPrefill(blank, templateFrom(diary, whole, now), device.makeId(), now), months };
 }
 
-/** The form that a route opens with, or nothing when its record is gone. Worked out once. */
+/** Returns the route's initial form values, or undefined while no record has `params.id`. */
 export function useEntryStart(params: EntryParams & { id?: string }): EntryStart | undefined {
   const services = useServices();
-  const [start] = useState(() => {
-    const untouched = untouchedEntry(services, params);
+  return useDiarySnapshot((diary) => {
+    const untouched = createInitialValues(services, params);
+    if (!untouched) return undefined;
     const draft = services.drafts.all().find(({ values }) => values.id === (params.id ?? params.draft));
-    return (
-      untouched && { untouched, values: draft ? resumedEntry(services.store.diary(), draft) : untouched }
-    );
+    return { untouched, values: draft ? resumedEntry(diary, draft) : untouched };
   });
-  return start;
 }
