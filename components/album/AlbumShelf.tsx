@@ -43,7 +43,7 @@ export function AlbumShelf({ headerAction }: Props): ReactNode {
           <BlankSlate
             icon="tag-multiple-outline"
             title="No albums yet"
-            text="Each tag that you use gathers its records here. Add one with +."
+            text="Each tag that you use gathers its records here. Add one with&nbsp;+."
           />
         }
         onScroll={onScroll}
