@@ -93,6 +93,7 @@ const recurring = v.strictObject({
   active: v.boolean(),
   lastGenerated: month,
   splitShare,
+  sourceRecordId: v.optional(id),
 });
 
 const balance = v.strictObject({

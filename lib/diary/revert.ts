@@ -2,7 +2,7 @@ import { byId } from '@/lib/basics/cached';
 import type { Revision } from './change';
 import { onlyIn, recordDifference } from './difference';
 import { findRecord, photoOf, replaceRecords } from './records';
-import { generatedThrough } from './recurring/items';
+import { advanceLastGenerated } from './recurring/catchUp';
 import { withLivingStickers, withLivingTags } from './references';
 import type { Diary, DiaryRecord, Recurring } from './shape';
 
@@ -36,12 +36,12 @@ function keepingLater<Item extends { id: string }>(
     : item;
 }
 
-/** An item that comes back must not make again what it has made since. */
-function keepingPace(diary: Diary, after: Diary, old: Recurring): Recurring {
-  const item = keepingLater('active', old, after.recurring, diary.recurring);
-  const reached = byId(diary.recurring, item.id)?.lastGenerated;
-  const hasMovedOn = reached && reached !== byId(after.recurring, item.id)?.lastGenerated;
-  return hasMovedOn ? generatedThrough(item, reached) : item;
+/** Keeps changes to `active` and `lastGenerated` made since `after`, so no instance is generated twice. */
+function mergeLaterItemChanges(diary: Diary, after: Diary, revertedItem: Recurring): Recurring {
+  const item = keepingLater('active', revertedItem, after.recurring, diary.recurring);
+  const lastGenerated = byId(diary.recurring, item.id)?.lastGenerated;
+  const hasAdvanced = lastGenerated && lastGenerated !== byId(after.recurring, item.id)?.lastGenerated;
+  return hasAdvanced ? advanceLastGenerated(item, lastGenerated) : item;
 }
 
 /** Takes back what a revision did to records, plans and recurring items, and keeps whatever else has changed since. */
@@ -57,7 +57,7 @@ export function revert(diary: Diary, revision: Revision): Diary {
     ...replaceRecords(diary, [...leaving, ...madeSince(diary, revision)], returning),
     instalments: revertList(diary.instalments, before.instalments, after.instalments),
     recurring: revertList(diary.recurring, before.recurring, after.recurring).map((item) =>
-      keepingPace(diary, after, withLivingTags(diary, item)),
+      mergeLaterItemChanges(diary, after, withLivingTags(diary, item)),
     ),
   };
 }

@@ -103,6 +103,8 @@ export type Recurring = {
   active: boolean;
   lastGenerated: Month;
   splitShare?: number;
+  /** The record that the item was created from. Cleared when the item is edited or `lastGenerated` advances. */
+  sourceRecordId?: string;
 };
 
 /** One for each means and currency, at most. */

@@ -63,7 +63,7 @@ export function amountNote(values: EntryValues, style: MoneyStyle): string {
     readAs(values.amount, values.currency, style),
     notes?.isShared && notes.countsAs,
     values.repeats &&
-      (values.isInstance && !values.leadsItem ? 'Changes apply to this month only' : 'Repeats monthly'),
+      (values.isInstance && !values.isSourceRecord ? 'Changes apply to this month only' : 'Repeats monthly'),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -20,8 +20,8 @@ export function moneyError(errors: EntryErrors): string | undefined {
 }
 
 /** What "Repeat monthly" does for this entry, with the records that saving would add at once. */
-export function repeatNote({ occurredAt, isInstance, leadsItem }: EntryValues, today: Day): string {
-  if (isInstance && !leadsItem) return 'Later months follow its recurring item, in Settings';
+export function repeatNote({ occurredAt, isInstance, isSourceRecord }: EntryValues, today: Day): string {
+  if (isInstance && !isSourceRecord) return 'Later months follow its recurring item, in Settings';
   const day = dayOfMonth(occurredAt);
   const { length } = dueDays({ dayOfMonth: day, lastGenerated: monthOf(occurredAt) }, today);
   return `On day ${day} of each month${length > 0 ? `, with ${counted(length, 'more record')} up to today` : ''}`;

@@ -23,6 +23,7 @@ const RECORDS = [
   '2027-01-20T09:00:00+09:00 Laptop 248333 of 248333 KRW [shopping,treat for myself,credit card] 3/6',
   '2027-01-06T12:00:00+09:00 Latte 4800 of 4800 KRW [커피,alone,easy-pay] camera',
   '2027-01-05T12:00:00+09:00 Latte 4500 of 4500 KRW [커피,alone,easy-pay] camera satisfied',
+  '2027-01-04T12:00:00+09:00 Phone 33000 of 33000 KRW [subscriptions] Monthly',
   '2027-01-03T00:00:00+09:00 Music 4000 of 16000 KRW [subscriptions,with family,credit card] Monthly',
   '2027-01-02T12:00:00+09:00 Phở 15000 of 60000 KRW [meal,drinks,with friends,credit card] library regretted καφές 커피 phở\n"second line"',
   '2026-12-31T20:30:00+01:00 4550 of 4550 NOK [taxi,Trip,cash] custom',
@@ -58,6 +59,7 @@ function expectWhole({ store }) {
     recurring: [
       { name: 'Rent', amount: 500_000, dayOfMonth: 25, active: true, lastGenerated: '2026-12' },
       { name: 'Music', splitShare: 4000, active: false, lastGenerated: '2027-01' },
+      { name: 'Phone', sourceRecordId: store.list('2027-01-04')[0].id },
     ],
     balances: [85_000, 2_640_000, 120_000, -12_050].map((amount) => ({ amount })),
   });

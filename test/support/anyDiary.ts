@@ -130,6 +130,7 @@ export const anyDiary = fc
         tagIds,
         active: fc.boolean(),
         lastGenerated: month,
+        sourceRecordId: maybe(fc.uuid()),
       }),
       2,
     ),

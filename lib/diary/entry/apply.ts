@@ -3,7 +3,7 @@ import { dayOf, stampOf } from '@/lib/basics/time';
 import type { Moment } from '../change';
 import { planOf } from '../plans/plan';
 import { findRecord, replaceRecords } from '../records';
-import { leadsItem, withItemFollowing, withRepeat } from '../recurring/items';
+import { isSourceRecord, upsertItemFromRecord, withRepeat } from '../recurring/items';
 import { withLivingStickers, withLivingTags } from '../references';
 import type { Diary, DiaryRecord } from '../shape';
 import { applyPlan } from './applyPlan';
@@ -32,7 +32,8 @@ export function applyEntry(diary: Diary, entry: CheckedEntry, moment: Moment): R
       : success(replaceRecords(diary, old ? [old] : [], [whole]));
 
   if (!saved.ok) return saved;
-  if (repeats && old && leadsItem(diary, old)) return success(withItemFollowing(saved.value, record, moment));
+  if (repeats && old && isSourceRecord(diary, old))
+    return success(upsertItemFromRecord(saved.value, record, moment));
   const mayRepeat = repeats || old?.kind === 'recurringInstance';
   return mayRepeat ? success(withRepeat(saved.value, whole, repeats, moment)) : saved;
 }

@@ -2,7 +2,7 @@ import { optionalAmount } from '@/lib/basics/amountInput';
 import type { Day } from '@/lib/basics/time';
 import { instalmentOf, planOf, startOf } from '../plans/plan';
 import { photoOf } from '../records';
-import { leadsItem, recurringItemOf } from '../recurring/items';
+import { isSourceRecord, recurringItemOf } from '../recurring/items';
 import type { Diary, DiaryRecord } from '../shape';
 import type { EntryValues } from './values';
 
@@ -37,6 +37,6 @@ export function entryForEdit(diary: Diary, record: DiaryRecord, today: Day): Ent
     repeats: recurringItemOf(diary, record)?.active ?? false,
     plan,
     isInstance: record.kind === 'recurringInstance',
-    leadsItem: leadsItem(diary, record),
+    isSourceRecord: isSourceRecord(diary, record),
   };
 }

@@ -43,8 +43,8 @@ export type EntryValues = PrefilledFields & {
   plan?: Plan;
   /** In an edit, whether a recurring item made the record. */
   isInstance?: boolean;
-  /** Whether that item will follow this edit. */
-  leadsItem?: boolean;
+  /** Whether saving this edit also updates that item. */
+  isSourceRecord?: boolean;
 };
 
 export type EntryErrors = Partial<Record<keyof EntryValues, string>>;

@@ -1,4 +1,13 @@
-import { clampedDay, dayOf, monthOf, shiftMonth, stampAt, stampOf, type Day } from '@/lib/basics/time';
+import {
+  clampedDay,
+  dayOf,
+  monthOf,
+  shiftMonth,
+  stampAt,
+  stampOf,
+  type Day,
+  type Month,
+} from '@/lib/basics/time';
 import type { Moment } from '../change';
 import { replaceRecords } from '../records';
 import type { Diary, DiaryRecord, Purchase, Recurring } from '../shape';
@@ -16,6 +25,12 @@ export function dueDays(rhythm: Rhythm, today: Day): Day[] {
   for (let day = nextDay(rhythm); day <= today; day = nextDay({ ...rhythm, lastGenerated: monthOf(day) }))
     days.push(day);
   return days;
+}
+
+/** Sets `lastGenerated` to `month` and clears `sourceRecordId`, unless `month` is already generated. */
+export function advanceLastGenerated(item: Recurring, month: Month): Recurring {
+  if (month <= item.lastGenerated) return item;
+  return { ...item, lastGenerated: month, sourceRecordId: undefined };
 }
 
 function instanceOn(day: Day, item: Recurring, moment: Moment): DiaryRecord {
@@ -45,8 +60,8 @@ export function catchUp(diary: Diary, moment: Moment): Diary {
   const recurring = diary.recurring.map((item) => {
     const days = item.active ? dueDays(item, today) : [];
     for (const day of days) made.push({ record: instanceOn(day, item, moment) });
-    const last = days.at(-1);
-    return last ? { ...item, lastGenerated: monthOf(last) } : item;
+    const lastDueDay = days.at(-1);
+    return lastDueDay ? advanceLastGenerated(item, monthOf(lastDueDay)) : item;
   });
   return made.length === 0 ? diary : { ...replaceRecords(diary, [], made), recurring };
 }

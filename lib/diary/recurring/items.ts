@@ -1,21 +1,16 @@
 import { byId } from '@/lib/basics/cached';
-import { clampedDay, dayOf, dayOfMonth, monthOf, shiftMonth, stampOf, type Month } from '@/lib/basics/time';
+import { clampedDay, dayOf, dayOfMonth, monthOf, shiftMonth, stampOf } from '@/lib/basics/time';
 import type { Moment } from '../change';
 import { replaceRecords } from '../records';
 import { withLivingTags } from '../references';
 import type { Diary, DiaryRecord, Purchase, Recurring } from '../shape';
-import { catchUp } from './catchUp';
+import { advanceLastGenerated, catchUp } from './catchUp';
 
 /** What the user can edit of an item. */
-export type RecurringTerms = Omit<Recurring, 'active' | 'lastGenerated'>;
+export type RecurringTerms = Omit<Recurring, 'active' | 'lastGenerated' | 'sourceRecordId'>;
 
 export function recurringItemOf(diary: Diary, record: DiaryRecord): Recurring | undefined {
   return record.parentId ? byId(diary.recurring, record.parentId) : undefined;
-}
-
-/** Counts the months through `month` as made. `lastGenerated` never goes back. */
-export function generatedThrough(item: Recurring, month: Month): Recurring {
-  return month > item.lastGenerated ? { ...item, lastGenerated: month } : item;
 }
 
 /** What was due before the edit is made on the old terms, and what the edit makes due, on the new. */
@@ -27,7 +22,8 @@ function withItem(diary: Diary, id: string, edit: (item: Recurring) => Recurring
 
 /** Changes later instances only. */
 export function editItem(diary: Diary, terms: RecurringTerms, moment: Moment): Diary {
-  return withItem(diary, terms.id, (item) => ({ ...item, ...withLivingTags(diary, terms) }), moment);
+  const updatedFields = { ...withLivingTags(diary, terms), sourceRecordId: undefined };
+  return withItem(diary, terms.id, (item) => ({ ...item, ...updatedFields }), moment);
 }
 
 /** Turning an item on again makes nothing for the days on which it was off. */
@@ -37,7 +33,7 @@ export function setItemActive(diary: Diary, id: string, active: boolean, moment:
   const month = monthOf(today);
   const switched = (item: Recurring): Recurring => {
     const lastMissed = clampedDay(month, item.dayOfMonth) < today ? month : shiftMonth(month, -1);
-    return { ...(active ? generatedThrough(item, lastMissed) : item), active };
+    return { ...(active ? advanceLastGenerated(item, lastMissed) : item), active };
   };
   return withItem(diary, id, switched, moment);
 }
@@ -57,17 +53,15 @@ function withItemLike(diary: Diary, record: DiaryRecord, own: Partial<Recurring>
   return { ...diary, recurring: [...deleteItem(diary, own.id).recurring, { ...termsOf(record), ...own }] };
 }
 
-/** Until an item has been edited or has made a second record, correcting its first one corrects the item. */
-export function leadsItem(diary: Diary, record: DiaryRecord): boolean {
+/** Returns whether an edit of `record` also updates its recurring item. */
+export function isSourceRecord(diary: Diary, record: DiaryRecord): boolean {
   const item = recurringItemOf(diary, record);
-  if (!item || JSON.stringify(item) !== JSON.stringify({ ...item, ...termsOf(record) })) return false;
-  const isSibling = ({ id, parentId }: DiaryRecord): boolean => parentId === item.id && id !== record.id;
-  return !diary.months.some((page) => page.records.some(isSibling));
+  return item !== undefined && item.active && item.sourceRecordId === record.id;
 }
 
-/** Makes the item of a record that leads it anew. */
-export function withItemFollowing(diary: Diary, record: DiaryRecord, moment: Moment): Diary {
-  return catchUp(withItemLike(diary, record, { id: record.parentId! }), moment);
+/** Creates or replaces the item `record.parentId` from the fields of `record`, and generates due instances. */
+export function upsertItemFromRecord(diary: Diary, record: DiaryRecord, moment: Moment): Diary {
+  return catchUp(withItemLike(diary, record, { id: record.parentId!, sourceRecordId: record.id }), moment);
 }
 
 /** Follows "Repeat monthly" for a record that has just been saved. For an instance it switches the item. */
@@ -91,5 +85,5 @@ export function withRepeat(
 
   const id = moment.makeId();
   const first: Purchase = { record: { ...record, kind: 'recurringInstance', parentId: id }, photo };
-  return withItemFollowing(replaceRecords(diary, [record], [first]), first.record, moment);
+  return upsertItemFromRecord(replaceRecords(diary, [record], [first]), first.record, moment);
 }

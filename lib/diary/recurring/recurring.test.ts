@@ -207,3 +207,23 @@ describe('correcting the only record of a new item', () => {
     expect(each(opened(corrected, '2027-02-07'), 'amount')).toEqual([450_000, 600_000]);
   });
 });
+
+describe('editing a generated instance after the first record is deleted', () => {
+  const TODAY = '2027-02-26';
+
+  function createDiaryWithFebruaryInstanceOnly() {
+    const diary = opened(rent('2027-01-25'), TODAY);
+    const [januaryRecord] = oldestFirst(diary);
+    return deleteRecord(diary, januaryRecord.id);
+  }
+
+  test('does not change the item’s amount', () => {
+    const diary = edited(createDiaryWithFebruaryInstanceOnly(), 0, { amount: 1000 }, TODAY);
+    expect(diary.recurring).toMatchObject([{ amount: 500_000 }]);
+  });
+
+  test('does not regenerate the deleted month', () => {
+    const diary = edited(createDiaryWithFebruaryInstanceOnly(), 0, { at: '2026-12-25' }, TODAY);
+    expect(daysIn(diary)).toEqual(['2026-12-25']);
+  });
+});
