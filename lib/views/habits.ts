@@ -4,7 +4,7 @@ import { recordDifference } from '@/lib/diary/difference';
 import type { Diary, DiaryRecord } from '@/lib/diary/shape';
 
 /** The records that share a name and a set of tags, latest first, scheduled ones included. */
-export type Habit = { key: string; foldedName: string; members: DiaryRecord[] };
+export type Habit = { key: string; foldedName: string; members: DiaryRecord[]; photoCount: number };
 
 /** `repeated` spares the templates a look at every purchase that was made only once. */
 type Habits = { byKey: ReadonlyMap<string, Habit>; repeated: ReadonlySet<Habit> };
@@ -29,20 +29,22 @@ function counts(record: DiaryRecord): boolean {
   return record.kind === 'normal' && record.tagIds.length > 0;
 }
 
-function leave(record: DiaryRecord): void {
+function removeFromIndex(record: DiaryRecord): void {
   const habit = byKey.get(habitKey(record))!;
   habit.members.splice(habit.members.indexOf(record), 1);
+  if (record.photoId) habit.photoCount--;
   if (habit.members.length === 1) repeated.delete(habit);
   if (habit.members.length === 0) byKey.delete(habit.key);
 }
 
-function join(record: DiaryRecord, foldedName: string): void {
+function addToIndex(record: DiaryRecord, foldedName: string): void {
   const key = habitKey(record, foldedName);
   const habit = byKey.get(key);
   if (!habit) {
-    byKey.set(key, { key, foldedName, members: [record] });
+    byKey.set(key, { key, foldedName, members: [record], photoCount: record.photoId ? 1 : 0 });
     return;
   }
+  if (record.photoId) habit.photoCount++;
   const { members } = habit;
   if (members.length === 1) repeated.add(habit);
   // Reading the diary brings ever older records, and saving mostly the latest.
@@ -65,14 +67,14 @@ export function habitsOf(diary: Diary): Habits {
     return habitsOf(diary);
   }
   indexedMonths = diary.months;
-  removed.filter(counts).forEach(leave);
+  removed.filter(counts).forEach(removeFromIndex);
 
   // Names repeat, and folding is the dear part of a key.
   const folded = new Map<string, string>();
   for (const record of added.filter(counts)) {
     const name = record.name ?? '';
     if (!folded.has(name)) folded.set(name, foldText(name));
-    join(record, folded.get(name)!);
+    addToIndex(record, folded.get(name)!);
   }
   return { byKey, repeated };
 }

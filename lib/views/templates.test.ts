@@ -61,6 +61,27 @@ test('back-filling Monday leaves Friday’s amount as the last, and the photo is
   expect(template).toMatchObject({ count: 3, last: { amount: 4800 }, photo: monday });
 });
 
+test('a text-only template gets the photo of a newly saved record', () => {
+  const expectedPhoto = photo();
+  const diary = diaryOf(times(2));
+  expect(templatesOf(diary, NOW)[0].photo).toBeUndefined();
+
+  const updatedDiary = putPurchase(diary, { record: record(), photo: expectedPhoto });
+
+  expect(templatesOf(updatedDiary, NOW)[0].photo).toEqual(expectedPhoto);
+});
+
+test('a template falls back to an older photo when the newest record is deleted', () => {
+  const olderRecord = record({ at: '2027-01-01', photo: photo() });
+  const newestRecord = record({ at: '2027-01-03', photo: photo() });
+  const diary = diaryOf([olderRecord, record({ at: '2027-01-02' }), newestRecord]);
+  expect(templatesOf(diary, NOW)[0].photo).toEqual(newestRecord.photo);
+
+  const updatedDiary = deleteRecord(diary, newestRecord.id);
+
+  expect(templatesOf(updatedDiary, NOW)[0].photo).toEqual(olderRecord.photo);
+});
+
 test('the top ten are ranked by count, then by recency', () => {
   const pairs = [...'abcdefghijk'].flatMap((name, index) => times(2, { name, at: `2026-12-${10 + index}` }));
   const names = summary(diaryOf([...pairs, ...times(3, { name: 'old', at: '2020-01-01' })]));

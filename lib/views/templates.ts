@@ -1,7 +1,7 @@
 import { foldText } from '@/lib/basics/text';
 import type { Stamp } from '@/lib/basics/time';
 import { isScheduled, photoOf } from '@/lib/diary/records';
-import type { Diary, DiaryRecord, Template } from '@/lib/diary/shape';
+import type { Diary, DiaryRecord, Photo, Template } from '@/lib/diary/shape';
 import { habitKey, habitsOf, latestFirst, type Habit } from './habits';
 
 const MIN_COUNT = 2;
@@ -16,10 +16,17 @@ function standingOf(habit: Habit, now: Stamp): Standing | undefined {
   return last && { habit, count: habit.members.length - index, last };
 }
 
+function findNewestPhoto(diary: Diary, habit: Habit, startIndex: number): Photo | undefined {
+  // Avoids a scan of all members, which grows with the diary.
+  if (habit.photoCount === 0) return undefined;
+  const record = habit.members.find((member, index) => index >= startIndex && member.photoId);
+  return record && photoOf(diary, record);
+}
+
 function toTemplate(diary: Diary, { habit, count, last }: Standing): Template {
-  const scheduled = habit.members.length - count;
-  const pictured = habit.members.find((record, index) => index >= scheduled && record.photoId);
-  return { key: habit.key, count, last, original: last, photo: pictured && photoOf(diary, pictured) };
+  const scheduledCount = habit.members.length - count;
+  const photo = findNewestPhoto(diary, habit, scheduledCount);
+  return { key: habit.key, count, last, original: last, photo };
 }
 
 function topTemplates(
