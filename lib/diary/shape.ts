@@ -103,7 +103,7 @@ export type Recurring = {
   active: boolean;
   lastGenerated: Month;
   splitShare?: number;
-  /** The record that the item was created from. Cleared when the item is edited or `lastGenerated` advances. */
+  /** The record that the item was created from. Cleared by an item edit, deactivation or generation. */
   sourceRecordId?: string;
 };
 

@@ -13,17 +13,18 @@ export function recurringItemOf(diary: Diary, record: DiaryRecord): Recurring | 
   return record.parentId ? byId(diary.recurring, record.parentId) : undefined;
 }
 
-/** What was due before the edit is made on the old terms, and what the edit makes due, on the new. */
-function withItem(diary: Diary, id: string, edit: (item: Recurring) => Recurring, moment: Moment): Diary {
+/** Applies `edit` and clears `sourceRecordId`. Instances already due are generated first, on the old terms. */
+function updateItem(diary: Diary, id: string, edit: (item: Recurring) => Recurring, moment: Moment): Diary {
   const current = catchUp(diary, moment);
-  const recurring = current.recurring.map((item) => (item.id === id ? edit(item) : item));
+  const recurring = current.recurring.map((item) =>
+    item.id === id ? { ...edit(item), sourceRecordId: undefined } : item,
+  );
   return catchUp({ ...current, recurring }, moment);
 }
 
 /** Changes later instances only. */
 export function editItem(diary: Diary, terms: RecurringTerms, moment: Moment): Diary {
-  const updatedFields = { ...withLivingTags(diary, terms), sourceRecordId: undefined };
-  return withItem(diary, terms.id, (item) => ({ ...item, ...updatedFields }), moment);
+  return updateItem(diary, terms.id, (item) => ({ ...item, ...withLivingTags(diary, terms) }), moment);
 }
 
 /** Turning an item on again makes nothing for the days on which it was off. */
@@ -35,7 +36,7 @@ export function setItemActive(diary: Diary, id: string, active: boolean, moment:
     const lastMissed = clampedDay(month, item.dayOfMonth) < today ? month : shiftMonth(month, -1);
     return { ...(active ? advanceLastGenerated(item, lastMissed) : item), active };
   };
-  return withItem(diary, id, switched, moment);
+  return updateItem(diary, id, switched, moment);
 }
 
 /** Its instances stay. */
@@ -55,8 +56,7 @@ function withItemLike(diary: Diary, record: DiaryRecord, own: Partial<Recurring>
 
 /** Returns whether an edit of `record` also updates its recurring item. */
 export function isSourceRecord(diary: Diary, record: DiaryRecord): boolean {
-  const item = recurringItemOf(diary, record);
-  return item !== undefined && item.active && item.sourceRecordId === record.id;
+  return recurringItemOf(diary, record)?.sourceRecordId === record.id;
 }
 
 /** Creates or replaces the item `record.parentId` from the fields of `record`, and generates due instances. */

@@ -227,3 +227,13 @@ describe('editing a generated instance after the first record is deleted', () =>
     expect(daysIn(diary)).toEqual(['2026-12-25']);
   });
 });
+
+test('editing the first record of a reactivated item does not back-fill the inactive months', () => {
+  const scheduledDiary = rent('2027-07-01', {}, '2027-01-07');
+  const inactiveDiary = edited(scheduledDiary, 0, { at: '2027-01-01', repeats: false }, '2027-01-07');
+  const reactivatedDiary = switched(inactiveDiary, true, '2027-04-10');
+
+  const diary = edited(reactivatedDiary, 0, { memo: 'Deposit' }, '2027-04-10');
+
+  expect(daysIn(diary)).toEqual(['2027-01-01']);
+});
